@@ -1,0 +1,6 @@
+from core.errors import ApplicationError, ErrorCode
+
+
+class InvalidCodeError(ApplicationError):
+    status_code = 400
+    error_code = ErrorCode.INVALID_CODE
