@@ -1,0 +1,66 @@
+import { useCallback, useEffect, useMemo, useState } from 'react';
+import { useSharedValue } from 'react-native-reanimated';
+import { scheduleOnUI } from 'react-native-worklets';
+
+import { createHypercube } from './geometry.js';
+import { projectVertices } from './projection.js';
+
+function createProjectedHypercube(dimension, initialPose) {
+  'worklet';
+  const hypercube = createHypercube(dimension, initialPose);
+  projectVertices(hypercube);
+  return hypercube;
+}
+
+/**
+ * Owns one cube on the UI thread and returns its scene:
+ *
+ * - `hypercube`: a shared value that notifies its readers once per update. Readers never mutate it.
+ * - `updateHypercube(mutate)`: a worklet that applies the worklet `mutate` and projects the result.
+ * - `setPose(pose)`: callable from the JavaScript thread; without `pose` it sets the identity pose.
+ *
+ * A change of `dimension` or of the `initialPose` reference resets the cube.
+ */
+export function useHypercube({ dimension, initialPose, projection = 'perspective' }) {
+  const [firstFrame] = useState(() => createProjectedHypercube(dimension, initialPose));
+  const hypercube = useSharedValue(firstFrame);
+  const currentProjection = useSharedValue(projection);
+
+  const updateHypercube = useCallback(
+    (mutate) => {
+      'worklet';
+      hypercube.modify((state) => {
+        mutate?.(state);
+        projectVertices(state, currentProjection.get());
+        return state;
+      });
+    },
+    [hypercube, currentProjection],
+  );
+
+  // A worklet receives frozen copies of captured objects, so the mutable state is created in one.
+  const setPose = useCallback(
+    (pose) =>
+      scheduleOnUI(() => {
+        'worklet';
+        hypercube.set(createHypercube(dimension, pose));
+        updateHypercube();
+      }),
+    [hypercube, dimension, updateHypercube],
+  );
+
+  useEffect(() => setPose(initialPose), [setPose, initialPose]);
+
+  useEffect(() => {
+    scheduleOnUI(() => {
+      'worklet';
+      currentProjection.set(projection);
+      updateHypercube();
+    });
+  }, [projection, currentProjection, updateHypercube]);
+
+  return useMemo(
+    () => ({ dimension, hypercube, updateHypercube, setPose }),
+    [dimension, hypercube, updateHypercube, setPose],
+  );
+}
