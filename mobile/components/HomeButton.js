@@ -1,0 +1,7 @@
+import { useOpenTab } from '../hooks/useOpenTab.js';
+import { IconButton } from './IconButton.js';
+
+export function HomeButton() {
+  const openTab = useOpenTab();
+  return <IconButton icon="home" label="Home" onPress={() => openTab('Home')} />;
+}

@@ -1,0 +1,11 @@
+import { colors } from '../../utils/theme.js';
+import { MuseSetupScreen } from './MuseSetupScreen.js';
+
+export const museMode = {
+  name: 'Muse',
+  tagline: 'Sit back and watch it drift.',
+  icon: 'creation',
+  accent: colors.muse,
+  component: MuseSetupScreen,
+  stackScreens: [],
+};

@@ -1,0 +1,3 @@
+export function PlaySessionProvider({ children }) {
+  return children;
+}

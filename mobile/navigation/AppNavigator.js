@@ -1,0 +1,41 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { DarkTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+
+import { MODES } from '../modes/registry.js';
+import { HomeScreen } from '../screens/home/HomeScreen.js';
+import { colors } from '../utils/theme.js';
+import { TabBar } from './TabBar.js';
+import { TABS } from './tabs.js';
+
+const Stack = createNativeStackNavigator();
+const Tab = createBottomTabNavigator();
+
+const STACK_SCREENS = MODES.flatMap((mode) => mode.stackScreens);
+const SCREEN_OPTIONS = { headerShown: false };
+const THEME = { ...DarkTheme, colors: { ...DarkTheme.colors, background: colors.background } };
+
+/** Home is the first route, so Android Back leads from any tab to Home, and from there out. */
+function TabNavigator() {
+  return (
+    <Tab.Navigator screenOptions={SCREEN_OPTIONS} tabBar={(props) => <TabBar {...props} />}>
+      <Tab.Screen name="Home" component={HomeScreen} />
+      {TABS.map(({ name, component }) => (
+        <Tab.Screen key={name} name={name} component={component} />
+      ))}
+    </Tab.Navigator>
+  );
+}
+
+export function AppNavigator({ onReady }) {
+  return (
+    <NavigationContainer theme={THEME} onReady={onReady}>
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+        {STACK_SCREENS.map(({ name, component, options }) => (
+          <Stack.Screen key={name} name={name} component={component} options={options} />
+        ))}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,6 @@
+import { displaySettingsRecord } from './contexts/displaySettings.js';
+import { progressRecord } from './contexts/progress.js';
+import { sandboxRecord } from './modes/sandbox/sandboxRecord.js';
+
+/** Everything that the app keeps in AsyncStorage. */
+export const RECORDS = [displaySettingsRecord, sandboxRecord, progressRecord];

@@ -1,0 +1,34 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+
+import { App } from '../App.js';
+import { createTestServices } from './services.js';
+
+const RENDER_SETTLE_MS = 50;
+
+/** Advances the fake clock, which also runs animation frames and pending promises. */
+export async function advanceTime(durationMs) {
+  await act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+/** Starts the app at Home and returns its services. Takes the options of `createTestServices`. */
+export async function renderApp(options) {
+  const services = createTestServices(options);
+  render(<App services={services} />);
+  await advanceTime(RENDER_SETTLE_MS);
+  return services;
+}
+
+/** Ends the app and starts it again with the same `services`. */
+export async function restartApp(services) {
+  screen.unmount();
+  await renderApp(services);
+}
+
+export async function pressControl(role, name) {
+  fireEvent.press(screen.getByRole(role, { name }));
+  await advanceTime(RENDER_SETTLE_MS);
+}
+
+export const pressButton = (name) => pressControl('button', name);
+export const selectOption = (name) => pressControl('radio', name);
+export const openTab = (name) => pressControl('tab', name);
