@@ -3,7 +3,6 @@ import uuid
 from django.contrib.auth.base_user import AbstractBaseUser
 from django.contrib.postgres.fields import ArrayField
 from django.db import models
-from django.utils import timezone
 
 from accounts import display_names
 
@@ -17,7 +16,7 @@ class Account(AbstractBaseUser):
     created_at = models.DateTimeField(auto_now_add=True)
 
     password = None  # type: ignore[assignment]
-    last_login = None  # type: ignore[assignment]
+    last_login = None
 
     USERNAME_FIELD = "email"
 
@@ -48,4 +47,4 @@ class SignInCode(models.Model):
     address = models.ForeignKey(SignInAddress, models.CASCADE, related_name="codes")
     digest = models.CharField(max_length=64, blank=True)  # Empty until the mail task runs.
     attempts_left = models.PositiveSmallIntegerField(default=5)
-    created_at = models.DateTimeField(default=timezone.now)
+    created_at = models.DateTimeField(auto_now_add=True)

@@ -1,6 +1,6 @@
 from dataclasses import dataclass
 from datetime import datetime
-from typing import NamedTuple
+from typing import Any, NamedTuple
 from uuid import UUID
 
 from django.db.models import QuerySet, Value
@@ -62,7 +62,7 @@ def list_best_times(*, dimension: int, difficulty: str) -> QuerySet[BestTime]:
     return best_times.order_by("time_ms", "id")
 
 
-def query_entry(best_times: QuerySet[BestTime], account: Account) -> QuerySet[BestTime, tuple]:
+def query_entry(best_times: QuerySet[BestTime], account: Account) -> QuerySet[BestTime, Any]:
     own_best_time = best_times.filter(account=account).order_by()
     return own_best_time.annotate(rank=build_rank_expression()).values_list(*ENTRY_COLUMNS)
 
