@@ -1,5 +1,7 @@
 """Production settings. A missing variable raises ImproperlyConfigured with its name."""
 
+import redis
+
 from config.base_settings import *  # noqa: F403
 from config.base_settings import build_database_settings, env
 
@@ -7,11 +9,13 @@ SECRET_KEY = env.str("SECRET_KEY")
 ALLOWED_HOSTS = env.list("ALLOWED_HOSTS")
 DATABASES = {"default": build_database_settings(env.str("DATABASE_URL"))}
 
-CELERY_BROKER_URL = env.str("REDIS_URL")
+REDIS_URL = env.str("REDIS_URL")
+CELERY_BROKER_URL = REDIS_URL
 CHANNEL_LAYERS = {
     "default": {
         "BACKEND": "channels_redis.pubsub.RedisPubSubChannelLayer",
-        "CONFIG": {"hosts": [CELERY_BROKER_URL]},
+        # The retry replaces a connection that a restart of Redis has closed.
+        "CONFIG": {"hosts": [{"address": REDIS_URL, "retry_on_error": [redis.ConnectionError]}]},
     }
 }
 

@@ -1,36 +1,35 @@
-"""Draws the score card. Coordinates are pixels; text is positioned by its baseline."""
+"""Draws the score card. Coordinates are in pixels, and text is positioned by its baseline."""
 
 from functools import cache
 from io import BytesIO
 from pathlib import Path
 
-from PIL import Image, ImageDraw, ImageFont
+from PIL import Image, ImageDraw, ImageFilter, ImageFont
 
 ASSETS_DIRECTORY = Path(__file__).parent / "assets"
 
 CARD_SIZE = (1200, 630)
 CUBE_POSITION = (620, 35)
-TEXT_LEFT = 72
-TEXT_WIDTH = 540
+HALO_BOX = (660, 75, 1140, 555)
+TEXT_LEFT = 80
+TEXT_WIDTH = 530
 
 BACKGROUND = "#14131F"
-SURFACE_RAISED = "#2A2740"
+HALO = "#2A2740"
 BORDER = "#3D3959"
 TEXT = "#F3F1FF"
 TEXT_MUTED = "#A9A4C7"
-ACCENT = "#FFB74D"
-
-REGULAR = "Inter_400Regular.ttf"
-SEMIBOLD = "Inter_600SemiBold.ttf"
-BOLD = "Inter_700Bold.ttf"
+CUBE_ACCENT = "#4FC3F7"
+RANK_ACCENT = "#FFB74D"
 
 
 def render_card(*, dimension: int, difficulty: str, time_ms: int, rank: int) -> bytes:
     card = render_background(dimension).copy()
     draw = ImageDraw.Draw(card)
-    draw_text(draw, f"{dimension}D · {difficulty.capitalize()}", 262, SEMIBOLD, 40, ACCENT)
-    draw_text(draw, format_time(time_ms), 400, BOLD, 140, TEXT)
-    draw_text(draw, f"Rank #{rank:,}", 480, SEMIBOLD, 44, TEXT)
+    leaderboard = f"{dimension}D · {difficulty.capitalize()}"
+    draw_text(draw, leaderboard, "600SemiBold", size=42, baseline=150, color=CUBE_ACCENT)
+    draw_text(draw, format_time(time_ms), "700Bold", size=136, baseline=292, color=TEXT)
+    draw_text(draw, f"Rank #{rank:,}", "600SemiBold", size=42, baseline=372, color=RANK_ACCENT)
     output = BytesIO()
     card.save(output, "PNG", compress_level=3)
     return output.getvalue()
@@ -47,16 +46,28 @@ def format_time(time_ms: int) -> str:
 
 @cache
 def render_background(dimension: int) -> Image.Image:
+    """Return the parts that every card of `dimension` shares."""
     background = Image.new("RGB", CARD_SIZE, BACKGROUND)
+    ImageDraw.Draw(background).ellipse(HALO_BOX, fill=HALO)
+    background = background.filter(ImageFilter.GaussianBlur(90))
+
+    cube = Image.open(ASSETS_DIRECTORY / f"cube-{dimension}.png").convert("RGBA")
+    glow_mask = cube.getchannel("A").filter(ImageFilter.GaussianBlur(10))
+    background.paste(CUBE_ACCENT, CUBE_POSITION, glow_mask)
+    background.paste(cube, CUBE_POSITION, cube)
+
     draw = ImageDraw.Draw(background)
-    draw_text(draw, "Orthant", 108, BOLD, 48, TEXT)
+    draw.line([(TEXT_LEFT, 440), (TEXT_LEFT + 480, 440)], fill=BORDER, width=2)
+    draw_text(draw, "Orthant", "700Bold", size=40, baseline=508, color=TEXT)
+    tagline = "Turn a cube in up to six dimensions"
+    draw_text(draw, tagline, "400Regular", size=26, baseline=550, color=TEXT_MUTED)
     return background
 
 
 def draw_text(
-    draw: ImageDraw.ImageDraw, text: str, baseline: int, font_name: str, size: int, color: str
+    draw: ImageDraw.ImageDraw, text: str, weight: str, *, size: int, baseline: int, color: str
 ) -> None:
     """Draw `text` at the left margin, reducing `size` if the text is wider than TEXT_WIDTH."""
-    font = ImageFont.truetype(ASSETS_DIRECTORY / "fonts" / font_name, size)
+    font = ImageFont.truetype(ASSETS_DIRECTORY / "fonts" / f"Inter_{weight}.ttf", size)
     font = font.font_variant(size=size * min(1, TEXT_WIDTH / font.getlength(text)))
     draw.text((TEXT_LEFT, baseline), text, color, font, anchor="ls")

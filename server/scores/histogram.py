@@ -5,12 +5,33 @@ from collections.abc import Iterable
 from typing import NamedTuple
 
 from django.db import connection, transaction
-from django.db.models import Count, Expression, F, OuterRef, Subquery, Sum
-from django.db.models.functions import Coalesce
+from django.db.models import Count, F, IntegerField
+from django.db.models.expressions import RawSQL
 
 from scores.models import BestTime, ScoreBucket
 
 BUCKET_WIDTH_MS = 100
+
+# The rank of a BestTime row: 1, plus the players in faster buckets, plus the faster players in its
+# own bucket. As Subquery expressions, the two take longer to compile than to execute.
+RANK = RawSQL(
+    """
+    1 + (
+        SELECT COALESCE(SUM(bucket.player_count), 0) FROM scores_scorebucket AS bucket
+        WHERE bucket.dimension = scores_besttime.dimension
+            AND bucket.difficulty = scores_besttime.difficulty
+            AND bucket.lower_bound_ms <= scores_besttime.time_ms - %s
+    ) + (
+        SELECT COUNT(*) FROM scores_besttime AS faster
+        WHERE faster.dimension = scores_besttime.dimension
+            AND faster.difficulty = scores_besttime.difficulty
+            AND faster.time_ms >= scores_besttime.time_ms - MOD(scores_besttime.time_ms, %s)
+            AND faster.time_ms < scores_besttime.time_ms
+    )
+    """,
+    [BUCKET_WIDTH_MS, BUCKET_WIDTH_MS],
+    output_field=IntegerField(),
+)
 
 
 class BucketKey(NamedTuple):
@@ -40,36 +61,12 @@ def rebuild_histogram() -> int:
     with connection.cursor() as cursor:
         cursor.execute(f"LOCK TABLE {ScoreBucket._meta.db_table} IN EXCLUSIVE MODE")
     ScoreBucket.objects.all().delete()
+    lower_bound_ms = F("time_ms") / BUCKET_WIDTH_MS * BUCKET_WIDTH_MS
     rows = (
-        BestTime.objects.annotate(lower_bound_ms=build_lower_bound(F("time_ms")))
+        BestTime.objects.annotate(lower_bound_ms=lower_bound_ms)
         .values(*BucketKey._fields)
         .annotate(player_count=Count("*"))
         .order_by(*BucketKey._fields)
     )
     buckets = [ScoreBucket(**row) for row in rows]
     return len(ScoreBucket.objects.bulk_create(buckets, batch_size=5_000))
-
-
-def build_rank_expression() -> Expression:
-    """Return the rank of a BestTime row: 1 plus the number of faster players."""
-    leaderboard = {"dimension": OuterRef("dimension"), "difficulty": OuterRef("difficulty")}
-    lower_bound_ms = build_lower_bound(OuterRef("time_ms"))
-    in_faster_buckets = (
-        ScoreBucket.objects.filter(**leaderboard, lower_bound_ms__lt=lower_bound_ms)
-        .values("dimension")
-        .annotate(total=Sum("player_count"))
-        .values("total")
-    )
-    in_same_bucket = (
-        BestTime.objects.filter(
-            **leaderboard, time_ms__gte=lower_bound_ms, time_ms__lt=OuterRef("time_ms")
-        )
-        .values("dimension")
-        .annotate(total=Count("*"))
-        .values("total")
-    )
-    return 1 + Coalesce(Subquery(in_faster_buckets), 0) + Coalesce(Subquery(in_same_bucket), 0)
-
-
-def build_lower_bound(time_ms: F) -> Expression:
-    return time_ms / BUCKET_WIDTH_MS * BUCKET_WIDTH_MS

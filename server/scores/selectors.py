@@ -6,7 +6,7 @@ from uuid import UUID
 from django.db.models import QuerySet, Value
 
 from accounts.models import Account
-from scores.histogram import build_rank_expression
+from scores.histogram import RANK
 from scores.models import BestTime
 
 LISTED_COUNT = 50
@@ -64,7 +64,7 @@ def list_best_times(*, dimension: int, difficulty: str) -> QuerySet[BestTime]:
 
 def query_entry(best_times: QuerySet[BestTime], account: Account) -> QuerySet[BestTime, Any]:
     own_best_time = best_times.filter(account=account).order_by()
-    return own_best_time.annotate(rank=build_rank_expression()).values_list(*ENTRY_COLUMNS)
+    return own_best_time.annotate(rank=RANK).values_list(*ENTRY_COLUMNS)
 
 
 def assign_ranks(sorted_entries: list[Entry]) -> list[Entry]:

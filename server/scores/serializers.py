@@ -1,3 +1,4 @@
+from datetime import UTC
 from typing import Any
 
 from rest_framework import serializers
@@ -43,7 +44,8 @@ class LeaderboardEntrySerializer(serializers.Serializer[Any]):
     userId = serializers.UUIDField(source="account_id")
     displayName = serializers.CharField(source="display_name")
     timeMs = serializers.IntegerField(source="time_ms")
-    achievedAt = serializers.DateTimeField(source="achieved_at")
+    # A fixed zone saves looking up the current one for every entry.
+    achievedAt = serializers.DateTimeField(source="achieved_at", default_timezone=UTC)
 
 
 class LeaderboardSerializer(serializers.Serializer[Any]):
