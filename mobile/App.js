@@ -11,7 +11,10 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { StorageBanner } from './components/StorageBanner.js';
+import { AccountProvider } from './contexts/AccountContext.js';
 import { RecordsProvider } from './contexts/RecordsContext.js';
+import { ScoreQueueProvider } from './contexts/ScoreQueueContext.js';
+import { SelectedLeaderboardProvider } from './contexts/SelectedLeaderboardContext.js';
 import { ServicesContext } from './contexts/ServicesContext.js';
 import { PlaySessionProvider } from './modes/play/PlaySessionContext.js';
 import { AppNavigator } from './navigation/AppNavigator.js';
@@ -28,6 +31,22 @@ const FONT_ASSETS = {
 
 SplashScreen.preventAutoHideAsync();
 
+function StateProviders({ services, children }) {
+  return (
+    <ServicesContext value={services}>
+      <RecordsProvider records={RECORDS}>
+        <AccountProvider>
+          <ScoreQueueProvider>
+            <SelectedLeaderboardProvider>
+              <PlaySessionProvider>{children}</PlaySessionProvider>
+            </SelectedLeaderboardProvider>
+          </ScoreQueueProvider>
+        </AccountProvider>
+      </RecordsProvider>
+    </ServicesContext>
+  );
+}
+
 /** `services` holds everything that a development build or a test replaces with a stand-in. */
 export function App({ services }) {
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
@@ -35,16 +54,12 @@ export function App({ services }) {
     <GestureHandlerRootView style={styles.root}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <StatusBar style="light" />
-        <ServicesContext value={services}>
-          <RecordsProvider records={RECORDS}>
-            <PlaySessionProvider>
-              <ErrorBoundary FallbackComponent={ErrorScreen} onError={SplashScreen.hide}>
-                {(areFontsLoaded || fontError) && <AppNavigator onReady={SplashScreen.hide} />}
-              </ErrorBoundary>
-              <StorageBanner />
-            </PlaySessionProvider>
-          </RecordsProvider>
-        </ServicesContext>
+        <StateProviders services={services}>
+          <ErrorBoundary FallbackComponent={ErrorScreen} onError={SplashScreen.hide}>
+            {(areFontsLoaded || fontError) && <AppNavigator onReady={SplashScreen.hide} />}
+          </ErrorBoundary>
+          <StorageBanner />
+        </StateProviders>
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );

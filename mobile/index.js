@@ -1,8 +1,12 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { registerRootComponent } from 'expo';
 
+import { createApi } from './api/createApi.js';
 import { App } from './App.js';
+import { createDeviceServices } from './deviceServices.js';
 
-const services = { storage: AsyncStorage };
+const services = {
+  ...createDeviceServices(),
+  api: createApi({ baseUrl: process.env.EXPO_PUBLIC_API_URL }),
+};
 
 registerRootComponent(() => <App services={services} />);

@@ -3,6 +3,8 @@ import { DarkTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { MODES } from '../modes/registry.js';
+import { DisplayNameScreen } from '../screens/account/DisplayNameScreen.js';
+import { SignInScreen } from '../screens/account/SignInScreen.js';
 import { HomeScreen } from '../screens/home/HomeScreen.js';
 import { colors } from '../utils/theme.js';
 import { TabBar } from './TabBar.js';
@@ -11,7 +13,11 @@ import { TABS } from './tabs.js';
 const Stack = createNativeStackNavigator();
 const Tab = createBottomTabNavigator();
 
-const STACK_SCREENS = MODES.flatMap((mode) => mode.stackScreens);
+const STACK_SCREENS = [
+  ...MODES.flatMap((mode) => mode.stackScreens),
+  { name: 'SignIn', component: SignInScreen },
+  { name: 'DisplayName', component: DisplayNameScreen },
+];
 const SCREEN_OPTIONS = { headerShown: false };
 const THEME = { ...DarkTheme, colors: { ...DarkTheme.colors, background: colors.background } };
 
