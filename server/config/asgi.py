@@ -3,7 +3,7 @@ import os
 from channels.routing import ProtocolTypeRouter, URLRouter
 from django.core.asgi import get_asgi_application
 
-from core.body_limit import BodyLimitMiddleware
+from core.request_guard import RequestGuardMiddleware
 
 os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings")
 django_application = get_asgi_application()
@@ -13,7 +13,7 @@ from config.routing import websocket_urlpatterns  # noqa: E402
 
 application = ProtocolTypeRouter(
     {
-        "http": BodyLimitMiddleware(django_application),
+        "http": RequestGuardMiddleware(django_application),
         "websocket": URLRouter(websocket_urlpatterns),
     }
 )

@@ -38,3 +38,9 @@ async def test_body_of_4_kb_reaches_the_view():
     await request.send_input({"type": "http.request", "body": b" " * 4_096})
 
     assert await receive_response(request) == (401, {"error": "unauthorized"})
+
+
+async def test_content_type_with_an_unknown_parameter_encoding_gets_400():
+    request = start_request([(b"content-type", b"application/json; a*=unknown''%41")])
+
+    assert await receive_response(request) == (400, {"error": "invalid_request"})
