@@ -1,7 +1,7 @@
 import { defineConfig } from '@playwright/test';
 import which from 'which';
 
-const PREVIEW_PORT = Number(process.env.PREVIEW_PORT ?? 8090);
+import { API_PORT, API_URL, PREVIEW_PORT, PREVIEW_URL, SERVER_ENV } from './e2e/support/servers.js';
 
 const SMALL_PHONE = { viewport: { width: 320, height: 568 }, insets: { top: 20 } };
 const PHONE = { viewport: { width: 390, height: 844 }, insets: { top: 47, bottom: 34 } };
@@ -17,12 +17,17 @@ const SCREENSHOT_DEVICES = [
 
 export default defineConfig({
   outputDir: 'build/test-results',
+  globalSetup: './e2e/support/loadSamplePlayers.js',
   fullyParallel: true,
   timeout: 90_000,
   expect: { timeout: 10_000 },
   reporter: 'list',
   use: {
-    baseURL: `http://127.0.0.1:${PREVIEW_PORT}`,
+    baseURL: PREVIEW_URL,
+    storageState: {
+      cookies: [],
+      origins: [{ origin: PREVIEW_URL, localStorage: [{ name: 'dev.apiUrl', value: API_URL }] }],
+    },
     viewport: PHONE.viewport,
     hasTouch: true,
     isMobile: true,
@@ -40,6 +45,13 @@ export default defineConfig({
     })),
   ],
   webServer: [
+    {
+      name: 'server',
+      command: `poetry -C server run python -m dev.serve --port ${API_PORT} --reset`,
+      env: SERVER_ENV,
+      url: `${API_URL}/health`,
+      timeout: 120_000,
+    },
     {
       name: 'preview',
       command: `npm run build:preview && serve mobile/dev/build/preview --no-request-logging --listen tcp://127.0.0.1:${PREVIEW_PORT}`,

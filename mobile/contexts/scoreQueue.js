@@ -42,9 +42,9 @@ function isRejection({ code, fields }) {
  */
 export function createScoreQueue({ api, accountStore, store }) {
   const listeners = new Set();
+  const rankedListeners = new Set();
   /** By sessionId, since the app started. A stored entry without a status is queued. */
   const statuses = new Map();
-  let rankedCount = 0;
   let isStarted = false;
   let isDraining = false;
   let failureCount = 0;
@@ -67,7 +67,7 @@ export function createScoreQueue({ api, accountStore, store }) {
     try {
       const result = await accountStore.sendWithToken(() => api.submitScore(token, score), token);
       statuses.set(score.sessionId, { state: 'ranked', ...result });
-      rankedCount += 1;
+      rankedListeners.forEach((listener) => listener());
     } catch (error) {
       if (!isRejection(error)) return error;
       statuses.set(score.sessionId, REJECTED);
@@ -171,7 +171,11 @@ export function createScoreQueue({ api, accountStore, store }) {
       return statuses.get(sessionId) ?? (hasEntry(sessionId) ? QUEUED : null);
     },
 
-    getRankedCount: () => rankedCount,
+    /** Calls `listener()` each time the server ranks a score. */
+    subscribeToRanked(listener) {
+      rankedListeners.add(listener);
+      return () => rankedListeners.delete(listener);
+    },
 
     subscribe(listener) {
       listeners.add(listener);

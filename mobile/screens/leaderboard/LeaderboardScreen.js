@@ -1,10 +1,87 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Card } from '../../components/Card.js';
+import { DifficultySelector } from '../../components/DifficultySelector.js';
+import { DimensionSelector } from '../../components/DimensionSelector.js';
+import { Icon } from '../../components/Icon.js';
+import { IconButton } from '../../components/IconButton.js';
 import { Screen } from '../../components/Screen.js';
 import { ScreenHeader } from '../../components/ScreenHeader.js';
+import { useAccount } from '../../contexts/AccountContext.js';
+import { useSelectedLeaderboard } from '../../contexts/SelectedLeaderboardContext.js';
+import { useRequest } from '../../hooks/useRequest.js';
+import { formatLeaderboard, getLeaderboardKey } from '../../utils/leaderboards.js';
+import { colors, spacing } from '../../utils/theme.js';
+import { CacheNote } from './CacheNote.js';
+import { EntryList } from './EntryList.js';
+import { ListPlaceholder } from './ListPlaceholder.js';
+import { OwnRow } from './OwnRow.js';
+import { useLeaderboard } from './useLeaderboard.js';
+
+const SUBTITLES = {
+  loading: 'Updating…',
+  loaded: 'Top 50',
+  offline: 'Offline',
+  failed: 'Not updated',
+};
+
+const LIVE_SUBTITLE = (
+  <>
+    <Icon name="circle" size={10} color={colors.success} /> Live
+  </>
+);
 
 export function LeaderboardScreen() {
+  const { selectedLeaderboard: leaderboard, setSelectedLeaderboard } = useSelectedLeaderboard();
+  const { account } = useAccount();
+  const { list, status, isLive, refreshList } = useLeaderboard(leaderboard);
+  const { runRequest, isPending: isRefreshing } = useRequest();
+  const refreshProps = { isRefreshing, onRefresh: () => runRequest(refreshList) };
+  const hasFailed = status === 'offline' || status === 'failed';
+  const subtitle = status === 'loaded' && isLive ? LIVE_SUBTITLE : SUBTITLES[status];
+
   return (
     <Screen>
-      <ScreenHeader title="Leaderboard" />
+      <ScreenHeader title="Leaderboard" subtitle={isRefreshing ? SUBTITLES.loading : subtitle}>
+        <IconButton icon="refresh" label="Refresh" onPress={refreshProps.onRefresh} />
+      </ScreenHeader>
+      <View style={styles.body}>
+        <DimensionSelector
+          accent={colors.play}
+          value={leaderboard.dimension}
+          onChange={(dimension) => setSelectedLeaderboard({ ...leaderboard, dimension })}
+        />
+        <DifficultySelector
+          value={leaderboard.difficulty}
+          onChange={(difficulty) => setSelectedLeaderboard({ ...leaderboard, difficulty })}
+        />
+        <Card style={styles.listCard}>
+          {list && hasFailed && (
+            <CacheNote isOffline={status === 'offline'} fetchedAt={list.fetchedAt} />
+          )}
+          <EntryList
+            key={getLeaderboardKey(leaderboard)}
+            label={`Best times, ${formatLeaderboard(leaderboard)}`}
+            entries={list?.entries}
+            ownUserId={account?.userId}
+            emptyContent={
+              <ListPlaceholder
+                leaderboard={leaderboard}
+                hasList={list !== undefined}
+                status={status}
+                {...refreshProps}
+              />
+            }
+            {...refreshProps}
+          />
+        </Card>
+        <OwnRow leaderboard={leaderboard} list={list} />
+      </View>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  body: { flex: 1, gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+  listCard: { flex: 1 },
+});

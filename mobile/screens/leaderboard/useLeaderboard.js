@@ -1,0 +1,79 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useRef, useState } from 'react';
+
+import { useAccount, useAccountStore } from '../../contexts/AccountContext.js';
+import { leaderboardCacheRecord } from '../../contexts/leaderboardCache.js';
+import { useRecord } from '../../contexts/RecordsContext.js';
+import { useScoreQueue } from '../../contexts/ScoreQueueContext.js';
+import { useServices } from '../../contexts/ServicesContext.js';
+import { useAppState } from '../../hooks/useAppState.js';
+import { getLeaderboardKey } from '../../utils/leaderboards.js';
+import { watchLeaderboard } from './watchLeaderboard.js';
+
+const INITIAL_FETCH = { key: null, status: 'loading', isLive: false };
+
+function useIsConnected() {
+  const { connectivity } = useServices();
+  const [isConnected, setIsConnected] = useState(true);
+  useEffect(() => connectivity.subscribe(setIsConnected), [connectivity]);
+  return isConnected;
+}
+
+/**
+ * Returns the cached `list` of a leaderboard, if any, and keeps it current while the screen is
+ * visible. `status` is that of the last fetch: 'loading', 'loaded', 'offline' or 'failed'.
+ */
+export function useLeaderboard({ dimension, difficulty }) {
+  const { api } = useServices();
+  const accountStore = useAccountStore();
+  const scoreQueue = useScoreQueue();
+  const userId = useAccount().account?.userId ?? null;
+  const [{ lists }, updateCache] = useRecord(leaderboardCacheRecord);
+  const isFocused = useIsFocused();
+  const isVisible = useAppState() !== 'background' && isFocused;
+  const isConnected = useIsConnected();
+  const [lastFetch, setLastFetch] = useState(INITIAL_FETCH);
+  const watcherRef = useRef(null);
+  const key = getLeaderboardKey({ dimension, difficulty });
+
+  // `isConnected` only restarts the watcher. It can be false in error, so it never blocks a request.
+  useEffect(() => {
+    if (!isVisible) return;
+    const updateFetch = (changes) => setLastFetch((current) => ({ ...current, ...changes, key }));
+    const watcher = watchLeaderboard({
+      api,
+      accountStore,
+      leaderboard: { dimension, difficulty },
+      onList({ entries, ownEntry }) {
+        const list = { entries, ownEntry, userId, fetchedAt: new Date().toISOString() };
+        updateCache((cache) => ({ lists: { ...cache.lists, [key]: list } }));
+        updateFetch({ status: 'loaded' });
+      },
+      onError: (error) => updateFetch({ status: error.isOffline ? 'offline' : 'failed' }),
+      onLiveStatus: (isLive) => updateFetch({ isLive }),
+    });
+    watcherRef.current = watcher;
+    // The server reports no change outside the top 50, where the own row can be.
+    const unsubscribe = scoreQueue.subscribeToRanked(watcher.scheduleRefetch);
+    return () => {
+      unsubscribe();
+      watcher.stop();
+      watcherRef.current = null;
+      setLastFetch(INITIAL_FETCH);
+    };
+  }, [
+    api,
+    accountStore,
+    scoreQueue,
+    updateCache,
+    dimension,
+    difficulty,
+    key,
+    userId,
+    isVisible,
+    isConnected,
+  ]);
+
+  const { status, isLive } = lastFetch.key === key ? lastFetch : INITIAL_FETCH;
+  return { list: lists[key], status, isLive, refreshList: () => watcherRef.current?.fetchList() };
+}
