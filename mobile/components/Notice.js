@@ -12,7 +12,7 @@ export function Notice({ icon, accent, title, message, children }) {
       <AppText role="heading" variant="title" isCentered>
         {title}
       </AppText>
-      <AppText color={colors.textMuted} isCentered style={styles.message}>
+      <AppText variant="paragraph" color={colors.textMuted} isCentered style={styles.message}>
         {message}
       </AppText>
       {children && <View style={styles.actions}>{children}</View>}

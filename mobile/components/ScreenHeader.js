@@ -1,26 +1,15 @@
 import { StyleSheet, View } from 'react-native';
 
-import { colors, spacing } from '../utils/theme.js';
-import { AppText } from './AppText.js';
+import { spacing } from '../utils/theme.js';
 import { HomeButton } from './HomeButton.js';
+import { TitleBlock } from './TitleBlock.js';
 
 /** The home button, `title` over `subtitle`, and `children` as actions at the end of the row. */
 export function ScreenHeader({ title, subtitle, children }) {
   return (
     <View style={styles.header}>
       <HomeButton />
-      <View style={styles.titles}>
-        {title && (
-          <AppText role="heading" variant="header" isCompact numberOfLines={1}>
-            {title}
-          </AppText>
-        )}
-        {subtitle && (
-          <AppText variant="caption" color={colors.textMuted} isCompact numberOfLines={2}>
-            {subtitle}
-          </AppText>
-        )}
-      </View>
+      <TitleBlock title={title} subtitle={subtitle} style={styles.titles} />
       {children}
     </View>
   );
@@ -35,5 +24,5 @@ const styles = StyleSheet.create({
     paddingTop: spacing.sm,
     paddingBottom: spacing.md,
   },
-  titles: { flex: 1, marginLeft: spacing.xs },
+  titles: { marginLeft: spacing.xs },
 });

@@ -10,7 +10,7 @@ import { ErrorMessage } from './ErrorMessage.js';
 import { IconButton } from './IconButton.js';
 
 const MESSAGES = {
-  saveFailed: 'Your latest changes are not saved yet. Free up some space, then retry.',
+  saveFailed: 'Changes not saved. Free up some space, then retry.',
   readOnly:
     'Some saved data could not be opened, so changes may not be kept. Restart or update Orthant.',
 };

@@ -8,7 +8,7 @@ const ReanimatedPath = Animated.createAnimatedComponent(Path);
  * `paths` is a shared value that holds an array or an object of path strings.
  */
 export function AnimatedPath({ paths, pathKey, ...pathProps }) {
-  const animatedProps = useAnimatedProps(() => ({ d: paths.get()[pathKey] }));
+  const animatedProps = useAnimatedProps(() => ({ d: paths.get()[pathKey] ?? '' }));
   return (
     <ReanimatedPath
       animatedProps={animatedProps}

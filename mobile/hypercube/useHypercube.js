@@ -16,6 +16,7 @@ function createProjectedHypercube(dimension, initialPose) {
  * Owns one cube on the UI thread and returns its scene:
  *
  * - `hypercube`: a shared value that notifies its readers once per update. Readers never mutate it.
+ *   It holds a new object whenever the picture jumps: on `setPose` and on a new `projection`.
  * - `updateHypercube(mutate)`: a worklet that applies the worklet `mutate` and projects the result.
  * - `setPose(pose)`: callable from the JavaScript thread; without `pose` it sets the identity pose.
  *
@@ -54,10 +55,12 @@ export function useHypercube({ dimension, initialPose, projection = 'perspective
   useEffect(() => {
     scheduleOnUI(() => {
       'worklet';
+      const state = hypercube.get();
       currentProjection.set(projection);
+      hypercube.set(createHypercube(state.dimension, state.pose));
       updateHypercube();
     });
-  }, [projection, currentProjection, updateHypercube]);
+  }, [projection, currentProjection, hypercube, updateHypercube]);
 
   return useMemo(
     () => ({ dimension, hypercube, updateHypercube, setPose }),

@@ -26,6 +26,9 @@ export const COLOR_PALETTE = [
   { id: 7, name: 'White', hex: '#F3F1FF' },
 ];
 
+/** The edge colors of x₁ to x₆. */
+export const COORDINATE_COLORS = ['#FF8A80', '#69DBA0', '#4FC3F7', '#FFE866', '#B39DFF', '#FF6EC7'];
+
 /** Each weight is its own family: Android ignores a bundled font if `fontWeight` is also set. */
 export const fonts = {
   regular: 'Inter_400Regular',
@@ -38,6 +41,7 @@ export const typography = {
   title: { fontFamily: fonts.bold, fontSize: 20 },
   header: { fontFamily: fonts.bold, fontSize: 18 },
   body: { fontFamily: fonts.regular, fontSize: 15 },
+  paragraph: { fontFamily: fonts.regular, fontSize: 15, lineHeight: 22 },
   label: { fontFamily: fonts.semibold, fontSize: 15 },
   secondary: { fontFamily: fonts.regular, fontSize: 13 },
   caption: { fontFamily: fonts.regular, fontSize: 12 },

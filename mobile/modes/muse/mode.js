@@ -1,4 +1,5 @@
 import { colors } from '../../utils/theme.js';
+import { MuseDisplayScreen } from './MuseDisplayScreen.js';
 import { MuseSetupScreen } from './MuseSetupScreen.js';
 
 export const museMode = {
@@ -7,5 +8,11 @@ export const museMode = {
   icon: 'creation',
   accent: colors.muse,
   component: MuseSetupScreen,
-  stackScreens: [],
+  stackScreens: [
+    {
+      name: 'MuseDisplay',
+      component: MuseDisplayScreen,
+      options: { animation: 'fade', autoHideHomeIndicator: true, navigationBarHidden: true },
+    },
+  ],
 };
