@@ -5,10 +5,10 @@ import { scheduleOnUI } from 'react-native-worklets';
 import { createHypercube } from './geometry.js';
 import { projectVertices } from './projection.js';
 
-function createProjectedHypercube(dimension, initialPose) {
+function createProjectedHypercube(dimension, pose, projection) {
   'worklet';
-  const hypercube = createHypercube(dimension, initialPose);
-  projectVertices(hypercube);
+  const hypercube = createHypercube(dimension, pose);
+  projectVertices(hypercube, projection);
   return hypercube;
 }
 
@@ -23,7 +23,7 @@ function createProjectedHypercube(dimension, initialPose) {
  * A change of `dimension` or of the `initialPose` reference resets the cube.
  */
 export function useHypercube({ dimension, initialPose, projection = 'perspective' }) {
-  const [firstFrame] = useState(() => createProjectedHypercube(dimension, initialPose));
+  const [firstFrame] = useState(() => createProjectedHypercube(dimension, initialPose, projection));
   const hypercube = useSharedValue(firstFrame);
   const currentProjection = useSharedValue(projection);
 
@@ -31,7 +31,7 @@ export function useHypercube({ dimension, initialPose, projection = 'perspective
     (mutate) => {
       'worklet';
       hypercube.modify((state) => {
-        mutate?.(state);
+        mutate(state);
         projectVertices(state, currentProjection.get());
         return state;
       });
@@ -44,10 +44,9 @@ export function useHypercube({ dimension, initialPose, projection = 'perspective
     (pose) =>
       scheduleOnUI(() => {
         'worklet';
-        hypercube.set(createHypercube(dimension, pose));
-        updateHypercube();
+        hypercube.set(createProjectedHypercube(dimension, pose, currentProjection.get()));
       }),
-    [hypercube, dimension, updateHypercube],
+    [hypercube, dimension, currentProjection],
   );
 
   useEffect(() => setPose(initialPose), [setPose, initialPose]);
@@ -57,10 +56,9 @@ export function useHypercube({ dimension, initialPose, projection = 'perspective
       'worklet';
       const state = hypercube.get();
       currentProjection.set(projection);
-      hypercube.set(createHypercube(state.dimension, state.pose));
-      updateHypercube();
+      hypercube.set(createProjectedHypercube(state.dimension, state.pose, projection));
     });
-  }, [projection, currentProjection, hypercube, updateHypercube]);
+  }, [projection, currentProjection, hypercube]);
 
   return useMemo(
     () => ({ dimension, hypercube, updateHypercube, setPose }),

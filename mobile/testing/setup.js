@@ -13,6 +13,23 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 
+// Every test fails if a component hands the UI thread a worklet that would crash on a phone.
+jest.mock('react-native-reanimated', () =>
+  jest
+    .requireActual('./workletGuard.js')
+    .guardReanimated(jest.requireActual('react-native-reanimated')),
+);
+jest.mock('react-native-worklets', () =>
+  jest
+    .requireActual('./workletGuard.js')
+    .guardWorklets(jest.requireActual('react-native-worklets')),
+);
+jest.mock('react-native-gesture-handler', () =>
+  jest
+    .requireActual('./workletGuard.js')
+    .guardGestures(jest.requireActual('react-native-gesture-handler')),
+);
+
 fc.configureGlobal({ seed: 1 });
 
 setUpTests();
