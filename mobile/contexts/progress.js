@@ -35,6 +35,7 @@ export const progressRecord = {
   schema: v.object({
     unlocked: v.fallback(unlockedSchema, INITIAL_PROGRESS.unlocked),
     bestTimes: v.fallback(createMapSchema(v.picklist(LEADERBOARD_KEYS), bestTimeSchema), {}),
+    prefersStepButtons: v.fallback(v.boolean(), false),
   }),
 };
 
@@ -44,6 +45,8 @@ export function useProgress() {
     ...progress,
     assignBestTimes: (keys, userId) =>
       updateProgress((current) => assignOwner(current, keys, userId)),
-    resetProgress: () => updateProgress(() => INITIAL_PROGRESS),
+    setPrefersStepButtons: (prefersStepButtons) =>
+      updateProgress((current) => ({ ...current, prefersStepButtons })),
+    resetProgress: () => updateProgress((current) => ({ ...current, ...INITIAL_PROGRESS })),
   };
 }

@@ -25,6 +25,7 @@ export function applyScore(progress, score, { userId, isAssisted }) {
   const { timeMs, sessionId, achievedAt } = score;
   const bestTime = { timeMs, sessionId, achievedAt, userId, isAssisted };
   return {
+    ...progress,
     unlocked: unlockedDimension ? [...progress.unlocked, unlockedDimension] : progress.unlocked,
     bestTimes: isNewBest
       ? { ...progress.bestTimes, [getLeaderboardKey(score)]: bestTime }

@@ -77,13 +77,13 @@ describe('the stored record', () => {
   const parseProgress = (data) => v.parse(progressRecord.schema, data);
 
   test('starts with only 3D unlocked', () => {
-    expect(parseProgress({})).toEqual({ unlocked: [3], bestTimes: {} });
+    expect(parseProgress({})).toEqual({ unlocked: [3], bestTimes: {}, prefersStepButtons: false });
   });
 
   test('drops an invalid best time alone', () => {
     const bestTimes = { ...PROGRESS.bestTimes, '4-easy': { timeMs: -1 }, '9-easy': SCORE };
 
-    expect(parseProgress({ ...PROGRESS, bestTimes })).toEqual(PROGRESS);
+    expect(parseProgress({ ...PROGRESS, bestTimes }).bestTimes).toEqual(PROGRESS.bestTimes);
   });
 
   test('keeps every dimension below the highest valid unlock', () => {

@@ -1,5 +1,12 @@
 import { colors } from '../../utils/theme.js';
-import { PlaySelectScreen } from './PlaySelectScreen.js';
+import { PlayScreen } from './PlayScreen.js';
+import { ResultScreen } from './result/ResultScreen.js';
+import { PlaySelectScreen } from './select/PlaySelectScreen.js';
+import { TutorialScreen } from './tutorial/TutorialScreen.js';
+import { usePlayStatus } from './usePlayStatus.js';
+
+/** The iOS back gesture would take a swipe to the right away from the puzzle. */
+const PUZZLE_OPTIONS = { animation: 'fade', gestureEnabled: false };
 
 export const playMode = {
   name: 'Play',
@@ -7,5 +14,10 @@ export const playMode = {
   icon: 'gesture-swipe-horizontal',
   accent: colors.play,
   component: PlaySelectScreen,
-  stackScreens: [],
+  stackScreens: [
+    { name: 'PlaySession', component: PlayScreen, options: PUZZLE_OPTIONS },
+    { name: 'PlayTutorial', component: TutorialScreen, options: PUZZLE_OPTIONS },
+    { name: 'PlayResult', component: ResultScreen, options: { animation: 'fade' } },
+  ],
+  useStatus: usePlayStatus,
 };

@@ -1,0 +1,50 @@
+import { expect } from '@playwright/test';
+
+import { openTab, selectOption } from './app.js';
+import { dragFingers, getCenter } from './touch.js';
+
+const TOUCH_INTERVAL_SECONDS = 0.016;
+const MIN_STEP_COUNT = 6;
+const MIN_SWIPE_DISTANCE = 12;
+
+/** Returns a stored progress record with a best time for each key of `timesMs`, such as "4-easy". */
+export function createProgress(highestDimension, timesMs = {}) {
+  const bestTimes = Object.entries(timesMs).map(([key, timeMs], index) => [
+    key,
+    {
+      timeMs,
+      sessionId: crypto.randomUUID(),
+      achievedAt: new Date(Date.UTC(2026, 0, 1 + index)).toISOString(),
+      userId: null,
+    },
+  ]);
+  return {
+    unlocked: [3, 4, 5, 6].filter((dimension) => dimension <= highestDimension),
+    bestTimes: Object.fromEntries(bestTimes),
+  };
+}
+
+export const getDimensionCard = (page, dimension) =>
+  page.getByRole('button', { name: new RegExp(`^${dimension}D `) });
+
+export const getCube = (page) => page.getByRole('img', { name: /^\dD / });
+
+/** Opens Play select and starts a puzzle. `difficulty` is the picker's label, such as "Hard". */
+export async function startPuzzle(page, dimension = 3, difficulty = 'Easy') {
+  await openTab(page, 'Play');
+  await selectOption(page, difficulty);
+  await getDimensionCard(page, dimension).click();
+  await expect(page.getByRole('timer')).not.toHaveText('0:00.0');
+}
+
+/** Swipes across the cube at `velocityX` px/s. A slow swipe lasts longer, to be recognized. */
+export async function swipeCube(page, velocityX) {
+  const stepDistance = velocityX * TOUCH_INTERVAL_SECONDS;
+  const stepCount = Math.max(
+    MIN_STEP_COUNT,
+    Math.ceil(MIN_SWIPE_DISTANCE / Math.abs(stepDistance)),
+  );
+  const distance = stepDistance * stepCount;
+  const { x, y } = await getCenter(getCube(page));
+  await dragFingers(page, [{ x: x - distance / 2, y }], { x: distance, y: 0 }, stepCount);
+}

@@ -1,0 +1,93 @@
+import { formatPoint } from '../../../hypercube/paths.js';
+import { STILL_FRACTION, TRAIL_ANGLES } from './insetMotion.js';
+
+/** Radii in the unit circle: of the vertices' bound, and of the ring around them. */
+const VERTEX_RADIUS = 0.92;
+const RING_RADIUS = 1;
+const RING_SEGMENT_COUNT = 64;
+
+/** Returns the dot product of every vertex with `weights`, scaled to the inset. */
+function getVertexValues({ dimension, pose, vertexCount }, weights) {
+  'worklet';
+  const scale = VERTEX_RADIUS / Math.sqrt(dimension);
+  const values = new Array(vertexCount).fill(0);
+  for (let row = 0; row < dimension; row++) {
+    let rowValue = 0;
+    for (let column = 0; column < dimension; column++) {
+      rowValue += scale * pose[row * dimension + column] * weights[column];
+    }
+    for (let index = 0; index < 1 << row; index++) {
+      values[index + (1 << row)] = values[index] + rowValue;
+      values[index] -= rowValue;
+    }
+  }
+  return values;
+}
+
+/** Returns an arc from the top of the ring through `turns` of it, clockwise if positive. */
+function buildArc(turns) {
+  'worklet';
+  const segmentCount = Math.ceil(Math.abs(turns) * RING_SEGMENT_COUNT);
+  let path = '';
+  for (let index = 0; segmentCount > 0 && index <= segmentCount; index++) {
+    const angle = (2 * Math.PI * turns * index) / segmentCount;
+    path += index === 0 ? 'M' : 'L';
+    path += formatPoint(RING_RADIUS * Math.sin(angle), RING_RADIUS * Math.cos(angle));
+  }
+  return path;
+}
+
+/**
+ * Returns the inset's SVG paths: `dots` and `trails` for the vertices that move 'clockwise',
+ * 'counterclockwise' or are nearly 'still' about the center, keyed as in `clockwiseTrails`, and a
+ * ring arc for each direction's share of the motion. A plane at rest gives two equal arcs.
+ *
+ * @param weights The result of `createInsetWeights`.
+ */
+export function buildInsetPaths(hypercube, weights) {
+  'worklet';
+  const xs = getVertexValues(hypercube, weights.x.position);
+  const ys = getVertexValues(hypercube, weights.y.position);
+  const velocityXs = getVertexValues(hypercube, weights.x.velocity);
+  const velocityYs = getVertexValues(hypercube, weights.y.velocity);
+  const accelerationXs = getVertexValues(hypercube, weights.x.acceleration);
+  const accelerationYs = getVertexValues(hypercube, weights.y.acceleration);
+  const stillAngle = STILL_FRACTION * TRAIL_ANGLES[hypercube.dimension];
+
+  const clockwise = { dots: '', trails: '', momentum: 0 };
+  const counterclockwise = { dots: '', trails: '', momentum: 0 };
+  const still = { dots: '', trails: '', momentum: 0 };
+
+  for (let index = 0; index < hypercube.vertexCount; index++) {
+    const x = xs[index];
+    const y = ys[index];
+    const velocityX = velocityXs[index];
+    const velocityY = velocityYs[index];
+    const momentum = velocityX * y - velocityY * x;
+    const isStill = Math.abs(momentum) <= stillAngle * (x * x + y * y);
+    const group = isStill ? still : momentum > 0 ? clockwise : counterclockwise;
+
+    // A quadratic Bézier curve through the recent past, so that circling draws an arc.
+    const head = 'M' + formatPoint(x, y);
+    const control = formatPoint(x - velocityX / 2, y - velocityY / 2);
+    const tail = formatPoint(
+      x - velocityX + accelerationXs[index] / 2,
+      y - velocityY + accelerationYs[index] / 2,
+    );
+    group.dots += head + 'h1';
+    group.trails += head + 'Q' + control + ' ' + tail;
+    group.momentum += Math.abs(momentum);
+  }
+
+  const totalMomentum = clockwise.momentum + counterclockwise.momentum + still.momentum || 1;
+  return {
+    clockwiseDots: clockwise.dots,
+    clockwiseTrails: clockwise.trails,
+    clockwiseArc: buildArc(clockwise.momentum / totalMomentum),
+    counterclockwiseDots: counterclockwise.dots,
+    counterclockwiseTrails: counterclockwise.trails,
+    counterclockwiseArc: buildArc(-counterclockwise.momentum / totalMomentum),
+    stillDots: still.dots,
+    stillTrails: still.trails,
+  };
+}

@@ -1,0 +1,91 @@
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../../components/AppText.js';
+import { cardStyle } from '../../../components/Card.js';
+import { Icon } from '../../../components/Icon.js';
+import { Touchable } from '../../../components/Touchable.js';
+import { getPlaneCount } from '../../../hypercube/geometry.js';
+import { HypercubePreview } from '../../../hypercube/HypercubePreview.js';
+import { HYPERCUBE_NAMES } from '../../../hypercube/labels.js';
+import { formatDuration } from '../../../utils/format.js';
+import { colors, fonts, spacing } from '../../../utils/theme.js';
+import { getActivePlaneCount } from '../rules.js';
+
+export function DimensionCard({ dimension, isLocked, bestTime, onPress }) {
+  const name = HYPERCUBE_NAMES[dimension];
+  const detail = isLocked
+    ? `Complete ${dimension - 1}D to unlock`
+    : `${getPlaneCount(dimension)} axes · ${getActivePlaneCount(dimension)} spinning`;
+  const bestTitle = bestTime?.isAssisted ? 'Best, steps' : 'Best';
+  const bestText = bestTime && formatDuration(bestTime.timeMs);
+
+  return (
+    <Touchable
+      label={`${dimension}D ${name}, ${detail}${bestTime ? `, ${bestTitle} ${bestText}` : ''}`}
+      isDisabled={isLocked}
+      onPress={onPress}
+      style={[cardStyle, styles.card]}
+    >
+      <View aria-hidden style={[styles.preview, isLocked && styles.lockedPreview]}>
+        <HypercubePreview
+          dimension={dimension}
+          isRotating={false}
+          color={isLocked ? colors.textMuted : undefined}
+        />
+      </View>
+      <View style={styles.texts}>
+        <View style={styles.description}>
+          <View style={styles.title}>
+            <AppText variant="title" color={isLocked ? colors.textMuted : colors.text}>
+              {dimension}D
+            </AppText>
+            <AppText variant="secondary" color={colors.textMuted}>
+              {name}
+            </AppText>
+          </View>
+          <AppText variant="secondary" color={colors.textMuted}>
+            {detail}
+          </AppText>
+        </View>
+        {bestTime && (
+          <View>
+            <AppText variant="caption" color={colors.textMuted}>
+              {bestTitle}
+            </AppText>
+            <AppText isTabular style={styles.time}>
+              {bestText}
+            </AppText>
+          </View>
+        )}
+      </View>
+      <View testID={isLocked ? 'lock-icon' : undefined}>
+        <Icon name={isLocked ? 'lock' : 'chevron-right'} size={20} color={colors.textMuted} />
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  // A locked card keeps full opacity, since its text says how to unlock it.
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    padding: spacing.sm,
+    opacity: 1,
+  },
+  preview: { width: '19%', maxWidth: 96, aspectRatio: 1 },
+  lockedPreview: { opacity: 0.4 },
+  texts: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.xs,
+    marginLeft: spacing.xs,
+  },
+  description: { flexShrink: 1, gap: 2 },
+  title: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.xs },
+  time: { fontFamily: fonts.bold },
+});

@@ -1,0 +1,37 @@
+import { getTutorialStep } from './tutorial.js';
+
+/** Below this rate, in rad/s, an ordinary swipe would overshoot. */
+export const SLOW_RATE = 0.2;
+
+export const STEP_TITLES = {
+  stop: 'Stop the spin',
+  select: 'Find the axis',
+  read: 'Read the dial',
+  hold: 'Hold still',
+};
+
+function getCorrection({ rates, selectedAxis, changedAxes, lastAdjustment, isAssisted }, step) {
+  const rate = rates[selectedAxis];
+  const swipe = rate > 0 ? 'Swipe left' : 'Swipe right';
+  const action = isAssisted ? `Step ${rate > 0 ? 'down' : 'up'}` : swipe;
+  const hint = isAssisted ? 'in small steps' : 'slowly';
+
+  if (!changedAxes.includes(selectedAxis)) {
+    return step === 'stop'
+      ? `The cube is turning clockwise. ${action} to push against it.`
+      : `Found it! All blue means this axis turns counterclockwise. ${action} to stop it.`;
+  }
+  if (Math.abs(rate) < SLOW_RATE) return `Nearly there. ${action}, ${hint}, for a small change.`;
+  if (rate * lastAdjustment.delta > 0) return `Now it turns that way too fast. ${action} instead.`;
+  return `Good, the meter is dropping. ${action} again.`;
+}
+
+/** Returns what the player should do next, in response to what they last did. */
+export function getInstruction(tutorial) {
+  const step = getTutorialStep(tutorial);
+  if (step === 'stop' || step === 'read') return getCorrection(tutorial, step);
+  if (step !== 'select') return 'The meter is past its goal. Hands off for one second…';
+  return tutorial.selectedAxis === 0
+    ? 'Stopped! Now a different axis is turning. Tap Next axis to look for it.'
+    : 'Orange and blue are even in the dial, so it is not this one. Tap Next axis.';
+}
