@@ -1,13 +1,8 @@
 import { expect, test } from '@playwright/test';
 
+import { createProgress } from '../mobile/testing/progress.js';
 import { getButton, openApp, openTab, pressButton, setVisibility } from './support/app.js';
-import {
-  createProgress,
-  getCube,
-  getDimensionCard,
-  startPuzzle,
-  swipeCube,
-} from './support/play.js';
+import { getCube, getDimensionCard, startPuzzle, swipeCube } from './support/play.js';
 import { solvePuzzle, stopCube } from './support/playSolver.js';
 
 test('3D Easy is solved by touch from what is drawn, and the unlock survives a restart', async ({

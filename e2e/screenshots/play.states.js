@@ -1,7 +1,8 @@
 import { expect } from '@playwright/test';
 
+import { createProgress } from '../../mobile/testing/progress.js';
 import { openApp, openTab, pressButton, selectOption, setVisibility } from '../support/app.js';
-import { createProgress, getDimensionCard, startPuzzle, swipeCube } from '../support/play.js';
+import { getDimensionCard, startPuzzle, swipeCube } from '../support/play.js';
 import { solvePuzzle, stopCube } from '../support/playSolver.js';
 import { captureState } from './captureState.js';
 

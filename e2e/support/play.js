@@ -7,23 +7,6 @@ const TOUCH_INTERVAL_SECONDS = 0.016;
 const MIN_STEP_COUNT = 6;
 const MIN_SWIPE_DISTANCE = 12;
 
-/** Returns a stored progress record with a best time for each key of `timesMs`, such as "4-easy". */
-export function createProgress(highestDimension, timesMs = {}) {
-  const bestTimes = Object.entries(timesMs).map(([key, timeMs], index) => [
-    key,
-    {
-      timeMs,
-      sessionId: crypto.randomUUID(),
-      achievedAt: new Date(Date.UTC(2026, 0, 1 + index)).toISOString(),
-      userId: null,
-    },
-  ]);
-  return {
-    unlocked: [3, 4, 5, 6].filter((dimension) => dimension <= highestDimension),
-    bestTimes: Object.fromEntries(bestTimes),
-  };
-}
-
 export const getDimensionCard = (page, dimension) =>
   page.getByRole('button', { name: new RegExp(`^${dimension}D `) });
 

@@ -1,0 +1,67 @@
+import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
+
+import {
+  advanceTime,
+  openTab,
+  pressButton,
+  pressControl,
+  renderApp,
+  restartApp,
+} from '../../../testing/app.js';
+import { startPuzzle } from '../../../testing/play.js';
+
+const MAX_ACTION_COUNT = 200;
+const RECORDS = { progress: { prefersStepButtons: true } };
+
+const getLastAnnouncement = () => AccessibilityInfo.announceForAccessibility.mock.lastCall[0];
+
+/** Plays as a screen reader user would: each action follows from the last announcement. */
+async function solveFromAnnouncements() {
+  for (let count = 0; count < MAX_ACTION_COUNT && getLastAnnouncement() !== 'Hold still'; count++) {
+    const [, length, direction, stillness] =
+      getLastAnnouncement().match(/(Long|Short) trails.*Step (up|down)\. Stillness (\d\.\d+)/) ??
+      [];
+    const stepSize = [0.5, 0.05].find((size) => stillness > size) ?? 0.01;
+    await pressButton(length === 'Long' ? `Step ${direction} ${stepSize}` : 'Next axis');
+  }
+  await advanceTime(1000);
+}
+
+test('a session has no step buttons by default', async () => {
+  await renderApp();
+
+  await startPuzzle();
+
+  expect(screen.queryByRole('button', { name: /^Step (up|down)/ })).toBeNull();
+});
+
+test('the setting says beforehand that such a run is not ranked', async () => {
+  await renderApp();
+
+  await openTab('Play');
+
+  expect(screen.getByRole('switch', { name: 'Step buttons' })).toHaveTextContent(
+    /never go on a leaderboard/,
+  );
+});
+
+test('the setting survives a restart', async () => {
+  const services = await renderApp();
+  await openTab('Play');
+
+  await pressControl('switch', 'Step buttons');
+  await restartApp(services);
+  await startPuzzle();
+
+  expect(screen.getAllByRole('button', { name: /^Step (up|down)/ })).toHaveLength(6);
+});
+
+test('Hard is solved from the announcements alone, and unlocks the next dimension', async () => {
+  await renderApp({ records: RECORDS });
+  await startPuzzle(3, 'Hard');
+
+  await solveFromAnnouncements();
+
+  expect(screen.getByText('4D is unlocked')).toBeVisible();
+});
