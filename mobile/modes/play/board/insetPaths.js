@@ -54,9 +54,12 @@ export function buildInsetPaths(hypercube, weights) {
   const accelerationYs = getVertexValues(hypercube, weights.y.acceleration);
   const stillAngle = STILL_FRACTION * TRAIL_ANGLES[hypercube.dimension];
 
-  const clockwise = { dots: '', trails: '', momentum: 0 };
-  const counterclockwise = { dots: '', trails: '', momentum: 0 };
-  const still = { dots: '', trails: '', momentum: 0 };
+  const clockwise = { dots: '', trails: '' };
+  const counterclockwise = { dots: '', trails: '' };
+  const still = { dots: '', trails: '' };
+  let clockwiseMomentum = 0;
+  let counterclockwiseMomentum = 0;
+  let stillMomentum = 0;
 
   for (let index = 0; index < hypercube.vertexCount; index++) {
     const x = xs[index];
@@ -64,7 +67,8 @@ export function buildInsetPaths(hypercube, weights) {
     const velocityX = velocityXs[index];
     const velocityY = velocityYs[index];
     const momentum = velocityX * y - velocityY * x;
-    const isStill = Math.abs(momentum) <= stillAngle * (x * x + y * y);
+    const threshold = stillAngle * (x * x + y * y);
+    const isStill = Math.abs(momentum) <= threshold;
     const group = isStill ? still : momentum > 0 ? clockwise : counterclockwise;
 
     // A quadratic Bézier curve through the recent past, so that circling draws an arc.
@@ -76,17 +80,21 @@ export function buildInsetPaths(hypercube, weights) {
     );
     group.dots += head + 'h1';
     group.trails += head + 'Q' + control + ' ' + tail;
-    group.momentum += Math.abs(momentum);
+
+    clockwiseMomentum += Math.max(0, momentum);
+    counterclockwiseMomentum += Math.max(0, -momentum);
+    stillMomentum += threshold;
   }
 
-  const totalMomentum = clockwise.momentum + counterclockwise.momentum + still.momentum || 1;
+  // The lower bound shrinks the arcs as the plane comes to rest.
+  const ringMomentum = Math.max(clockwiseMomentum + counterclockwiseMomentum, 2 * stillMomentum);
   return {
     clockwiseDots: clockwise.dots,
     clockwiseTrails: clockwise.trails,
-    clockwiseArc: buildArc(clockwise.momentum / totalMomentum),
+    clockwiseArc: buildArc(clockwiseMomentum / ringMomentum),
     counterclockwiseDots: counterclockwise.dots,
     counterclockwiseTrails: counterclockwise.trails,
-    counterclockwiseArc: buildArc(-counterclockwise.momentum / totalMomentum),
+    counterclockwiseArc: buildArc(-counterclockwiseMomentum / ringMomentum),
     stillDots: still.dots,
     stillTrails: still.trails,
   };
