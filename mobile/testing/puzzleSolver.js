@@ -1,5 +1,5 @@
-import { TRAIL_ANGLES } from '../modes/play/board/insetMotion.js';
 import { VIEW_BOX_SIZE } from '../hypercube/paths.js';
+import { TRAIL_ANGLES } from '../modes/play/board/insetMotion.js';
 import { MAX_SWIPE_DELTA, SWIPE_GAIN } from '../modes/play/rules.js';
 
 const MAX_ACTION_COUNT = 200;
@@ -11,7 +11,7 @@ const MIN_READABLE_FRACTION = 0.05;
  * Sliding cancels out in the sum over all vertices, which leaves the circling.
  */
 export function readRelativeRate(trails) {
-  const curves = [...trails.matchAll(/M(\d+) (\d+)Q(\d+) (\d+)/g)];
+  const curves = [...trails.matchAll(/M(\d+) (\d+)Q(-?\d+) (-?\d+)/g)];
   let momentum = 0;
   let inertia = 0;
   for (const curve of curves) {

@@ -73,6 +73,17 @@ test('Result opens although the progress cannot be stored', async () => {
   expect(screen.getByText('4D is unlocked')).toBeVisible();
 });
 
+test('a signed-in solve is submitted once', async () => {
+  const { api } = await renderApp({ signedInAs: 'Robin' });
+  const submitScore = jest.spyOn(api, 'submitScore');
+  await startPuzzle();
+
+  await solvePuzzle();
+
+  expect(screen.getByText('Rank 1 on the leaderboard')).toBeVisible();
+  expect(submitScore).toHaveBeenCalledTimes(1);
+});
+
 test('Next dimension starts the next cube at the same difficulty', async () => {
   await openResult({ difficulty: 'Normal' });
 

@@ -9,7 +9,7 @@ import {
   renderApp,
   restartApp,
 } from '../../../testing/app.js';
-import { startPuzzle } from '../../../testing/play.js';
+import { solvePuzzle, startPuzzle } from '../../../testing/play.js';
 
 const MAX_ACTION_COUNT = 200;
 const RECORDS = { progress: { prefersStepButtons: true } };
@@ -64,4 +64,15 @@ test('Hard is solved from the announcements alone, and unlocks the next dimensio
   await solveFromAnnouncements();
 
   expect(screen.getByText('4D is unlocked')).toBeVisible();
+});
+
+test('a run with step buttons is not submitted, and Result says so', async () => {
+  const { api } = await renderApp({ records: RECORDS, signedInAs: 'Robin' });
+  const submitScore = jest.spyOn(api, 'submitScore');
+  await startPuzzle();
+
+  await solvePuzzle();
+
+  expect(screen.getByText('Step buttons are not ranked')).toBeVisible();
+  expect(submitScore).not.toHaveBeenCalled();
 });

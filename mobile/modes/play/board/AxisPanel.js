@@ -16,6 +16,8 @@ import { SwipeArea } from './SwipeArea.js';
 
 /** On a shorter screen a second row of chips would take too much height from the cube. */
 const MIN_TWO_ROW_SCREEN_HEIGHT = 700;
+/** The border and padding at each side. Eight 44-point chips just fit a 390-point screen. */
+const PANEL_EDGE_WIDTH = 3;
 const INSET_WIDTH_RATIO = 0.44;
 const INSET_HEIGHT_RATIO = 0.21;
 
@@ -55,8 +57,8 @@ export function AxisPanel({ scene, isSelectionDisabled }) {
           </View>
           {isAssisted ? <InsetDescription spokenPlane={spokenPlane} /> : <InsetLegend />}
           <Button
-            variant="filled"
-            accent={colors.play}
+            variant={isSelectionDisabled ? 'outlined' : 'filled'}
+            accent={isSelectionDisabled ? colors.text : colors.play}
             icon="skip-next"
             title="Next axis"
             isCompact
@@ -75,9 +77,6 @@ export function AxisPanel({ scene, isSelectionDisabled }) {
     </Card>
   );
 }
-
-/** The border and padding at each side. Eight 44-point chips just fit a 390-point screen. */
-const PANEL_EDGE_WIDTH = 3;
 
 const styles = StyleSheet.create({
   panel: { padding: PANEL_EDGE_WIDTH - 1 },

@@ -20,7 +20,7 @@ const AxisChip = memo(function AxisChip({ plane, axis, width, isDisabled }) {
       role="radio"
       label={formatSpokenPlane(plane) + (isChanged ? ', changed' : '')}
       aria-checked={isSelected}
-      isDisabled={isDisabled}
+      isDisabled={isDisabled && !isSelected}
       onPress={() => dispatch({ type: 'select', axis })}
       style={[styles.target, { width }]}
     >

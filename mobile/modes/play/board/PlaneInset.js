@@ -59,6 +59,7 @@ const InsetLayers = memo(function InsetLayers({ paths, dotDiameter }) {
 export function PlaneInset({ scene: { dimension, hypercube }, size, label }) {
   const rates = useSessionValue((session) => session.rates);
   const selectedAxis = useSessionValue((session) => session.selectedAxis);
+  const isHolding = useSessionValue((session) => session.stillSinceMs !== null);
   const weights = useMemo(
     () => createInsetWeights(dimension, rates, selectedAxis),
     [dimension, rates, selectedAxis],
@@ -66,8 +67,18 @@ export function PlaneInset({ scene: { dimension, hypercube }, size, label }) {
   const paths = useDerivedValue(() => buildInsetPaths(hypercube.get(), weights));
 
   return (
-    <View accessible role="img" aria-label={label} style={styles.disc}>
-      <Svg width={size} height={size} viewBox={`0 0 ${VIEW_BOX_SIZE} ${VIEW_BOX_SIZE}`}>
+    <View
+      accessible
+      role="img"
+      aria-label={label}
+      style={[styles.disc, isHolding && styles.holdingDisc]}
+    >
+      <Svg
+        width={size}
+        height={size}
+        viewBox={`0 0 ${VIEW_BOX_SIZE} ${VIEW_BOX_SIZE}`}
+        style={isHolding && styles.dimmed}
+      >
         <InsetLayers paths={paths} dotDiameter={DOT_DIAMETERS[dimension]} />
       </Svg>
     </View>
@@ -81,4 +92,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     backgroundColor: colors.background,
   },
+  holdingDisc: { borderColor: colors.success },
+  // The residual motion needs no more swipes, although its trails keep their length.
+  dimmed: { opacity: 0.25 },
 });

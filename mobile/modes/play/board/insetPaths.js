@@ -1,15 +1,14 @@
 import { formatPoint } from '../../../hypercube/paths.js';
 import { STILL_FRACTION, TRAIL_ANGLES } from './insetMotion.js';
 
-/** Radii in the unit circle: of the vertices' bound, and of the ring around them. */
-const VERTEX_RADIUS = 0.92;
-const RING_RADIUS = 1;
+/** The vertices' bound, as a fraction of the ring. Higher dimensions seldom come near it. */
+const VERTEX_RADII = { 3: 0.84, 4: 0.88, 5: 0.95, 6: 1 };
 const RING_SEGMENT_COUNT = 64;
 
 /** Returns the dot product of every vertex with `weights`, scaled to the inset. */
 function getVertexValues({ dimension, pose, vertexCount }, weights) {
   'worklet';
-  const scale = VERTEX_RADIUS / Math.sqrt(dimension);
+  const scale = VERTEX_RADII[dimension] / Math.sqrt(dimension);
   const values = new Array(vertexCount).fill(0);
   for (let row = 0; row < dimension; row++) {
     let rowValue = 0;
@@ -32,15 +31,15 @@ function buildArc(turns) {
   for (let index = 0; segmentCount > 0 && index <= segmentCount; index++) {
     const angle = (2 * Math.PI * turns * index) / segmentCount;
     path += index === 0 ? 'M' : 'L';
-    path += formatPoint(RING_RADIUS * Math.sin(angle), RING_RADIUS * Math.cos(angle));
+    path += formatPoint(Math.sin(angle), Math.cos(angle));
   }
   return path;
 }
 
 /**
- * Returns the inset's SVG paths: `dots` and `trails` for the vertices that move 'clockwise',
- * 'counterclockwise' or are nearly 'still' about the center, keyed as in `clockwiseTrails`, and a
- * ring arc for each direction's share of the motion. A plane at rest gives two equal arcs.
+ * Returns the inset's SVG paths: dots and trails, grouped by each vertex's direction about the
+ * center, and a ring arc for each direction's share of the angular momentum. The sliding that
+ * other planes cause adds equally to both directions, so a plane at rest has two equal arcs.
  *
  * @param weights The result of `createInsetWeights`.
  */

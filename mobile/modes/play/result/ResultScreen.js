@@ -1,4 +1,3 @@
-import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../../components/Button.js';
@@ -12,12 +11,11 @@ import { ShareScoreButton } from '../../../components/ShareScoreButton.js';
 import { SubmissionStatusRow } from '../../../components/SubmissionStatusRow.js';
 import { getNextDimension } from '../../../contexts/progressRules.js';
 import { useOpenTab } from '../../../hooks/useOpenTab.js';
-import { playSuccessHaptic } from '../../../utils/haptics.js';
 import { formatLeaderboard } from '../../../utils/leaderboards.js';
 import { colors, spacing } from '../../../utils/theme.js';
+import { SolvedCube } from '../SolvedCube.js';
 import { useStartSession } from '../useStartSession.js';
 import { ResultSummary } from './ResultSummary.js';
-import { SolvedCube } from './SolvedCube.js';
 
 function ResultActions({ dimension, difficulty }) {
   const startSession = useStartSession();
@@ -56,10 +54,6 @@ export function ResultScreen({ route }) {
   const { result, pose } = route.params;
   const { score, isAssisted, unlockedDimension } = result;
 
-  useEffect(() => {
-    playSuccessHaptic();
-  }, []);
-
   return (
     <Screen>
       <ScreenHeader title={formatLeaderboard(score)}>
@@ -82,7 +76,7 @@ export function ResultScreen({ route }) {
             <ListRow
               icon="gesture-tap-button"
               title="Kept on this phone"
-              detail="Runs with step buttons are not ranked."
+              detail="Step buttons are not ranked"
             />
           ) : (
             <SubmissionStatusRow score={score} />
@@ -95,6 +89,6 @@ export function ResultScreen({ route }) {
 }
 
 const styles = StyleSheet.create({
-  hero: { flexGrow: 1, justifyContent: 'center', paddingBottom: spacing.xs },
+  hero: { flexGrow: 1, justifyContent: 'center', gap: spacing.sm, paddingBottom: spacing.xs },
   actions: { gap: spacing.sm },
 });

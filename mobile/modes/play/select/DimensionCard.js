@@ -58,9 +58,13 @@ export function DimensionCard({ dimension, isLocked, bestTime, onPress }) {
           </View>
         )}
       </View>
-      <View testID={isLocked ? 'lock-icon' : undefined}>
-        <Icon name={isLocked ? 'lock' : 'chevron-right'} size={20} color={colors.textMuted} />
-      </View>
+      {isLocked ? (
+        <View testID="lock-icon" style={styles.lock}>
+          <Icon name="lock" size={20} color={colors.textMuted} />
+        </View>
+      ) : (
+        <Icon name="chevron-right" size={20} color={colors.textMuted} />
+      )}
     </Touchable>
   );
 }
@@ -75,6 +79,7 @@ const styles = StyleSheet.create({
     opacity: 1,
   },
   preview: { width: '19%', maxWidth: 96, aspectRatio: 1 },
+  lock: { marginRight: spacing.sm },
   lockedPreview: { opacity: 0.4 },
   texts: {
     flex: 1,

@@ -1,32 +1,39 @@
-import { useEffect } from 'react';
-
+import { AppText } from '../../../components/AppText.js';
 import { Button } from '../../../components/Button.js';
-import { DialogCard } from '../../../components/Dialog.js';
+import { ListCard } from '../../../components/ListCard.js';
+import { ListRow } from '../../../components/ListRow.js';
+import { ScreenBody } from '../../../components/ScreenBody.js';
 import { useAnnouncement } from '../../../hooks/useAnnouncement.js';
-import { playSuccessHaptic } from '../../../utils/haptics.js';
 import { colors } from '../../../utils/theme.js';
 import { useSessionInState } from '../SessionStoreContext.js';
+import { SolvedCube } from '../SolvedCube.js';
 import { useStartSession } from '../useStartSession.js';
-import { TUTORIAL_LEADERBOARD } from './tutorial.js';
+import { TUTORIAL_LEADERBOARD, TUTORIAL_POSE } from './tutorial.js';
 
 const TITLE = 'Perfectly still';
+
+const TIPS = [
+  { icon: 'axis-arrow', title: 'Several axes turn at once', detail: 'Stop them one by one' },
+  { icon: 'chart-donut', title: 'Watch the dial’s ring', detail: 'It shows which color leads' },
+  { icon: 'speedometer', title: 'Watch the meter', detail: 'It follows the fastest axis' },
+];
 
 export function TutorialFinish({ onClose }) {
   const startSession = useStartSession();
   const pausedSession = useSessionInState('paused');
   useAnnouncement(TITLE);
 
-  useEffect(() => {
-    playSuccessHaptic();
-  }, []);
-
   return (
-    <DialogCard
-      icon="check-bold"
-      accent={colors.success}
-      title={TITLE}
-      message="In a real run, several axes turn at once. The ring around the dial shows which color leads. The meter follows only the fastest axis."
-    >
+    <ScreenBody>
+      <SolvedCube dimension={TUTORIAL_LEADERBOARD.dimension} pose={TUTORIAL_POSE} />
+      <AppText role="heading" variant="title" isCentered>
+        {TITLE}
+      </AppText>
+      <ListCard>
+        {TIPS.map((tip) => (
+          <ListRow key={tip.title} iconColor={colors.play} {...tip} />
+        ))}
+      </ListCard>
       {!pausedSession && (
         <Button
           variant="filled"
@@ -37,6 +44,6 @@ export function TutorialFinish({ onClose }) {
         />
       )}
       <Button title="Done" onPress={onClose} />
-    </DialogCard>
+    </ScreenBody>
   );
 }

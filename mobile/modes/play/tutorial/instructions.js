@@ -19,10 +19,10 @@ function getCorrection({ rates, selectedAxis, changedAxes, lastAdjustment, isAss
   if (!changedAxes.includes(selectedAxis)) {
     return step === 'stop'
       ? `The cube is turning clockwise. ${action} to push against it.`
-      : `Found it! All blue means this axis turns counterclockwise. ${action} to stop it.`;
+      : `Found it! All blue in the dial means counterclockwise. ${action}.`;
   }
   if (Math.abs(rate) < SLOW_RATE) return `Nearly there. ${action}, ${hint}, for a small change.`;
-  if (rate * lastAdjustment.delta > 0) return `Now it turns that way too fast. ${action} instead.`;
+  if (rate * lastAdjustment.delta > 0) return `Oops, that sent it spinning. ${action} instead.`;
   return `Good, the meter is dropping. ${action} again.`;
 }
 
@@ -30,8 +30,8 @@ function getCorrection({ rates, selectedAxis, changedAxes, lastAdjustment, isAss
 export function getInstruction(tutorial) {
   const step = getTutorialStep(tutorial);
   if (step === 'stop' || step === 'read') return getCorrection(tutorial, step);
-  if (step !== 'select') return 'The meter is past its goal. Hands off for one second…';
+  if (step !== 'select') return 'Hands off for one second…';
   return tutorial.selectedAxis === 0
     ? 'Stopped! Now a different axis is turning. Tap Next axis to look for it.'
-    : 'Orange and blue are even in the dial, so it is not this one. Tap Next axis.';
+    : 'The dial is half orange, half blue: not this one. Tap Next axis.';
 }

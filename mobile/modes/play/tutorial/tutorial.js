@@ -3,6 +3,7 @@ import { createPlaySession, reduceSession } from '../session.js';
 
 export const TUTORIAL_STEPS = ['stop', 'select', 'read', 'hold'];
 export const TUTORIAL_LEADERBOARD = { dimension: 3, difficulty: 'easy' };
+export const TUTORIAL_POSE = createShowcasePose(TUTORIAL_LEADERBOARD.dimension);
 
 /** One plane turns at a time: x₁x₂ clockwise, and once that has stopped, x₂x₃ counterclockwise. */
 const FIRST_RATES = [0.5, 0, 0];
@@ -14,7 +15,7 @@ export function createTutorial(isAssisted) {
   return {
     ...createPlaySession({ ...TUTORIAL_LEADERBOARD, sessionId: 'tutorial', seed: 0, isAssisted }),
     rates: FIRST_RATES,
-    initialPose: createShowcasePose(TUTORIAL_LEADERBOARD.dimension),
+    initialPose: TUTORIAL_POSE,
     hasStoppedFirstPlane: false,
   };
 }

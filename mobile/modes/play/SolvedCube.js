@@ -8,17 +8,22 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
-import { HypercubeCanvas } from '../../../hypercube/HypercubeCanvas.js';
-import { useHypercube } from '../../../hypercube/useHypercube.js';
-import { colors, radii } from '../../../utils/theme.js';
+import { HypercubeCanvas } from '../../hypercube/HypercubeCanvas.js';
+import { useHypercube } from '../../hypercube/useHypercube.js';
+import { playSuccessHaptic } from '../../utils/haptics.js';
+import { colors, radii } from '../../utils/theme.js';
 
 const ENTRANCE_TIMING = { duration: 900, easing: Easing.out(Easing.cubic) };
 
-/** The cube in the `pose` where it stopped. A ring spreads from it once, unless motion is reduced. */
+/** The cube at its final `pose`. It enters with a haptic and, unless motion is reduced, a ripple. */
 export function SolvedCube({ dimension, pose }) {
   const scene = useHypercube({ dimension, initialPose: pose });
   const progress = useSharedValue(0);
-  useEffect(() => progress.set(withTiming(1, ENTRANCE_TIMING)), [progress]);
+
+  useEffect(() => {
+    playSuccessHaptic();
+    progress.set(withTiming(1, ENTRANCE_TIMING));
+  }, [progress]);
 
   const cubeStyle = useAnimatedStyle(() => ({
     transform: [{ scale: interpolate(progress.get(), [0, 0.6, 1], [0.7, 1.08, 1]) }],
@@ -39,7 +44,7 @@ export function SolvedCube({ dimension, pose }) {
 }
 
 const styles = StyleSheet.create({
-  container: { flexGrow: 1, minHeight: 72, maxHeight: 480 },
+  container: { flexGrow: 1, minHeight: 72 },
   cube: { flexGrow: 1 },
   ring: {
     position: 'absolute',
