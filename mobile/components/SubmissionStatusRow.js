@@ -6,6 +6,7 @@ import { useLocalBests } from '../contexts/localBests.js';
 import { useSubmissionStatus } from '../contexts/ScoreQueueContext.js';
 import { useAnnouncement } from '../hooks/useAnnouncement.js';
 import { formatDuration } from '../utils/format.js';
+import { formatRank } from '../utils/formatRank.js';
 import { colors } from '../utils/theme.js';
 import { ListRow } from './ListRow.js';
 
@@ -15,7 +16,7 @@ function getRowProps({ score, status, isSignedIn, onSignIn, onSubmit }) {
     return {
       icon: 'podium',
       iconColor: colors.play,
-      title: `Rank ${status.rank.toLocaleString('en-US')} on the leaderboard`,
+      title: `Rank ${formatRank(status.rank)} on the leaderboard`,
       detail: isBestTime ? undefined : `With your best time, ${formatDuration(status.bestTimeMs)}`,
     };
   }

@@ -4,6 +4,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { MODES } from '../modes/registry.js';
 import { DisplayNameScreen } from '../screens/account/DisplayNameScreen.js';
+import { LocalBestsScreen } from '../screens/account/LocalBestsScreen.js';
 import { SignInScreen } from '../screens/account/SignInScreen.js';
 import { HomeScreen } from '../screens/home/HomeScreen.js';
 import { colors } from '../utils/theme.js';
@@ -17,6 +18,7 @@ const STACK_SCREENS = [
   ...MODES.flatMap((mode) => mode.stackScreens),
   { name: 'SignIn', component: SignInScreen },
   { name: 'DisplayName', component: DisplayNameScreen },
+  { name: 'LocalBests', component: LocalBestsScreen },
 ];
 const SCREEN_OPTIONS = { headerShown: false };
 const THEME = { ...DarkTheme, colors: { ...DarkTheme.colors, background: colors.background } };

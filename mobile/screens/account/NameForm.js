@@ -1,5 +1,6 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
+import { Keyboard } from 'react-native';
 
 import { AppText } from '../../components/AppText.js';
 import { Button } from '../../components/Button.js';
@@ -38,8 +39,13 @@ export function NameForm({ title, initialName = '', skipTitle, onDone }) {
   const nameLength = getNameLength(form.text);
   const hasUnsavedName = !isSaved && nameLength > 0 && normalizeName(form.text) !== initialName;
 
+  function confirmExit(exit) {
+    Keyboard.dismiss();
+    setPendingExit({ exit });
+  }
+
   usePreventRemove(hasUnsavedName, ({ data }) =>
-    setPendingExit({ exit: () => navigation.dispatch(data.action) }),
+    confirmExit(() => navigation.dispatch(data.action)),
   );
 
   // Waits for the render that lifts `usePreventRemove`.
@@ -47,6 +53,8 @@ export function NameForm({ title, initialName = '', skipTitle, onDone }) {
     if (isSaved) onDone();
   }, [isSaved, onDone]);
 
+  // After a 401 the typed name stays through the next sign-in, and the 401's message does not.
+  const isErrorOutdated = account !== null && form.error?.code === 'unauthorized';
   const counterColor = nameLength > MAX_NAME_LENGTH ? colors.danger : colors.textMuted;
   return (
     <AccountForm
@@ -66,7 +74,7 @@ export function NameForm({ title, initialName = '', skipTitle, onDone }) {
           {...form.fieldProps}
         />
       }
-      errorMessage={account && form.error?.code === 'unauthorized' ? null : form.errorMessage}
+      errorMessage={isErrorOutdated ? null : form.errorMessage}
       submitProps={
         account
           ? { ...form.submitProps, title: 'Save name' }
@@ -78,14 +86,14 @@ export function NameForm({ title, initialName = '', skipTitle, onDone }) {
           variant="text"
           accent={colors.play}
           title={skipTitle}
-          onPress={() => (hasUnsavedName ? setPendingExit({ exit: onDone }) : onDone())}
+          onPress={() => (hasUnsavedName ? confirmExit(onDone) : onDone())}
         />
       )}
       {pendingExit && (
         <ConfirmDialog
           icon="pencil-off-outline"
           title="Discard this name?"
-          message="The name that you typed is not saved."
+          message="You have not saved it yet."
           confirmTitle="Discard"
           onConfirm={pendingExit.exit}
           onCancel={() => setPendingExit(null)}

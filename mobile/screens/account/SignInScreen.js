@@ -7,7 +7,7 @@ import { isGeneratedName } from '../../utils/accountRules.js';
 import { AccountScreenFrame } from './AccountScreenFrame.js';
 import { CodeStep } from './CodeStep.js';
 import { EmailStep } from './EmailStep.js';
-import { LocalBestsStep } from './LocalBestsStep.js';
+import { LocalBestsOffer } from './LocalBestsOffer.js';
 import { NameForm } from './NameForm.js';
 
 function SignedOutSteps() {
@@ -39,7 +39,7 @@ function SignedInSteps({ displayName, onDone }) {
     const skipTitle = `Continue as ${displayName}`;
     return <NameForm title="Choose your name" skipTitle={skipTitle} onDone={finishNameStep} />;
   }
-  return hasLocalBests && <LocalBestsStep onDone={onDone} />;
+  return hasLocalBests && <LocalBestsOffer onDone={onDone} />;
 }
 
 export function SignInScreen({ navigation }) {

@@ -14,8 +14,8 @@ function formatFetchTime(date) {
 
 /** Stands above a list that could not be updated. */
 export function CacheNote({ isOffline, fetchedAt }) {
-  const cause = isOffline ? 'Offline' : 'Could not update';
-  const message = `${cause}. List cached at ${formatFetchTime(new Date(fetchedAt))}.`;
+  const cause = isOffline ? 'Offline' : 'Not updated';
+  const message = `${cause} · cached at ${formatFetchTime(new Date(fetchedAt))}`;
   useAnnouncement(message);
   return (
     <View style={styles.note}>

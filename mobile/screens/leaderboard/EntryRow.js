@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText.js';
 import { formatDuration } from '../../utils/format.js';
+import { formatRank } from '../../utils/formatRank.js';
 import { colors, fonts, radii, spacing } from '../../utils/theme.js';
 
 const MEDAL_COLORS = { 1: '#FFD54F', 2: '#CFD2E0', 3: '#E0A070' };
@@ -19,7 +20,7 @@ function Rank({ rank, isOwn }) {
         isCompact
         style={styles.bold}
       >
-        {rank.toLocaleString('en-US')}
+        {formatRank(rank)}
       </AppText>
     </View>
   );
@@ -28,18 +29,30 @@ function Rank({ rank, isOwn }) {
 /** Takes the fields of an entry as props, so that a refetch renders only the rows that changed. */
 export const EntryRow = memo(function EntryRow({ rank, displayName, timeMs, isOwn, style }) {
   const time = formatDuration(timeMs);
-  const name = isOwn ? `${displayName} (you)` : displayName;
+  const spokenName = isOwn ? `${displayName} (you)` : displayName;
   return (
     <View
       accessible
       role="group"
-      aria-label={`Rank ${rank}, ${name}, ${time}`}
+      aria-label={`Rank ${rank}, ${spokenName}, ${time}`}
       style={[entryRowStyle, style]}
     >
       <Rank rank={rank} isOwn={isOwn} />
-      <AppText variant="label" isCompact style={styles.name}>
-        {name}
-      </AppText>
+      <View style={styles.nameColumn}>
+        <AppText
+          variant="label"
+          isCompact
+          numberOfLines={isOwn ? 1 : undefined}
+          style={styles.name}
+        >
+          {displayName}
+        </AppText>
+        {isOwn && (
+          <AppText variant="label" color={colors.play} isCompact>
+            (you)
+          </AppText>
+        )}
+      </View>
       <AppText isTabular isCompact style={styles.bold}>
         {time}
       </AppText>
@@ -67,7 +80,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radii.pill,
   },
-  // Keeps a right-to-left name in the same column as the others.
-  name: { flex: 1, textAlign: 'left' },
+  nameColumn: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  name: { flexShrink: 1 },
   bold: { fontFamily: fonts.bold },
 });

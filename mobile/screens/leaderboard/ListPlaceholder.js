@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button.js';
 import { Notice } from '../../components/Notice.js';
 import { useAnnouncement } from '../../hooks/useAnnouncement.js';
+import { HypercubePreview } from '../../hypercube/HypercubePreview.js';
 import { formatLeaderboard } from '../../utils/leaderboards.js';
 import { colors, radii, spacing } from '../../utils/theme.js';
 import { entryRowStyle } from './EntryRow.js';
@@ -20,7 +21,7 @@ const ERROR_NOTICES = {
     icon: 'alert-circle-outline',
     accent: colors.danger,
     title: 'Could not load the leaderboard',
-    message: 'The server did not answer as it should. Try again in a moment.',
+    message: 'Something went wrong on our side. Try again in a moment.',
   },
 };
 
@@ -58,12 +59,17 @@ export function ListPlaceholder({ leaderboard, hasList, status, isRefreshing, on
           <Button icon="refresh" title="Retry" isBusy={isRefreshing} onPress={onRefresh} />
         </Notice>
       ) : (
-        <Notice
-          icon="flag-checkered"
-          accent={colors.play}
-          title="No times yet"
-          message={`Solve ${formatLeaderboard(leaderboard)} to take first place.`}
-        />
+        <>
+          <HypercubePreview
+            dimension={leaderboard.dimension}
+            color={colors.play}
+            style={styles.cube}
+          />
+          <Notice
+            title="No times yet"
+            message={`Solve ${formatLeaderboard(leaderboard)} to take first place.`}
+          />
+        </>
       )}
     </View>
   );
@@ -71,6 +77,7 @@ export function ListPlaceholder({ leaderboard, hasList, status, isRefreshing, on
 
 const styles = StyleSheet.create({
   notice: { flexGrow: 1, justifyContent: 'center', padding: spacing.lg },
+  cube: { minHeight: 96, maxHeight: 200 },
   skeleton: { ...StyleSheet.absoluteFill, overflow: 'hidden' },
   rankShape: { width: 28, height: 28, borderRadius: radii.pill, backgroundColor: colors.border },
   textShape: { height: 12, borderRadius: radii.pill, backgroundColor: colors.border },

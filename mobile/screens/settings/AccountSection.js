@@ -12,13 +12,11 @@ import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import { colors } from '../../utils/theme.js';
 import { DeleteAccountDialog } from '../account/DeleteAccountDialog.js';
 
-const formatTimeCount = (count) => (count === 1 ? '1 time' : `${count} times`);
-
 function SignedInRows({ account, onSignedOut, onDelete }) {
   const navigation = useNavigation();
   const { signOut } = useAccountStore();
-  const { localBests, submitScores } = useLocalBests();
-  const pendingCount = usePendingScores().length;
+  const { localBests } = useLocalBests();
+  const hasPendingScores = usePendingScores().length > 0;
 
   function handleSignOut() {
     signOut();
@@ -38,16 +36,15 @@ function SignedInRows({ account, onSignedOut, onDelete }) {
         <ListRow
           icon="cloud-upload-outline"
           title="Submit your best times"
-          detail={`${formatTimeCount(localBests.length)} from before you signed in`}
-          onPress={() => submitScores(localBests)}
+          detail={`${localBests.length} set before you signed in`}
+          onPress={() => navigation.navigate('LocalBests')}
         />
       )}
       <ListRow
         icon="logout"
         title="Sign out"
-        detail={
-          pendingCount > 0 ? `${formatTimeCount(pendingCount)} will stay queued for you` : undefined
-        }
+        detail={hasPendingScores ? 'Your queued scores wait for your next sign-in' : undefined}
+        accessory={false}
         onPress={handleSignOut}
       />
       <ListRow

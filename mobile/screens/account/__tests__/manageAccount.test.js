@@ -127,8 +127,8 @@ describe('deletion', () => {
   });
 
   test('it removes the queued scores of that user only', async () => {
-    const { server, network, secureStorage } = createTestServices({ signedInAs: 'Robin' });
-    const { userId } = readRecord(secureStorage, 'account').credentials;
+    const { server, network } = createTestServices();
+    const { userId } = server.signIn('robin@example.com', 'Robin');
     const otherEntry = createScore(1, { userId: 'another user' });
     const records = { scoreQueue: { entries: [otherEntry, createScore(2, { userId })] } };
     network.setSwitches({ refusal: 'rateLimited' });
@@ -154,6 +154,7 @@ describe('deletion', () => {
     const records = { progress: { bestTimes: { '3-easy': createScore(1) } } };
     const services = await openSettings({ records });
     await pressButton('Submit your best times');
+    await pressButton('Submit time');
     await deleteAccount();
 
     await signInAs(services, 'Kai');

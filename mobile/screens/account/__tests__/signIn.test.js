@@ -198,6 +198,7 @@ describe('offer to submit local bests', () => {
     await pressButton('Not now');
 
     await pressButton('Submit your best times');
+    await pressButton('Submit time');
 
     expect(services.server.listScores()).toHaveLength(1);
   });

@@ -11,10 +11,11 @@ import { colors } from '../../utils/theme.js';
 import { AccountForm } from './AccountForm.js';
 
 /** Offers to submit the best times that were set while signed out. */
-export function LocalBestsStep({ onDone }) {
+export function LocalBestsOffer({ onDone }) {
   const { account } = useAccount();
   const { localBests, submitScores } = useLocalBests();
   const isSingle = localBests.length === 1;
+  const pronoun = isSingle ? 'it' : 'them';
   const title = `Submit your best ${isSingle ? 'time' : 'times'}?`;
   useAnnouncement(title);
 
@@ -27,7 +28,7 @@ export function LocalBestsStep({ onDone }) {
     <AccountForm
       icon="trophy-outline"
       title={title}
-      message={`You set ${isSingle ? 'it' : 'them'} before signing in. The leaderboard will show ${isSingle ? 'it' : 'them'} as ${account.displayName}.`}
+      message={`You set ${pronoun} before signing in. The leaderboard will show ${pronoun} as ${account.displayName}.`}
       hasKeyboard={false}
       field={
         <ListCard>
@@ -45,7 +46,7 @@ export function LocalBestsStep({ onDone }) {
         </ListCard>
       }
       submitProps={{
-        title: isSingle ? 'Submit time' : `Submit ${localBests.length} times`,
+        title: isSingle ? 'Submit time' : 'Submit times',
         onPress: acceptOffer,
       }}
     >
