@@ -38,6 +38,17 @@ async function expirePause(page) {
   await setVisibility(page, 'visible');
 }
 
+/** Stops the monotonic clock when the hold starts, which would otherwise end before the picture. */
+function freezeClockOnHold(page) {
+  return page.evaluate(() => {
+    new MutationObserver(() => {
+      if (!document.querySelector('[data-testid="hold-progress"]')) return;
+      const frozenMs = performance.now();
+      performance.now = () => frozenMs;
+    }).observe(document.body, { childList: true, subtree: true });
+  });
+}
+
 async function openResult(page, progress, dimension) {
   await openPuzzle(page, progress, dimension);
   await solvePuzzle(page);
@@ -105,12 +116,8 @@ captureState('play-step-buttons', (page) => openPuzzle(page, STEP_BUTTON_PROGRES
 
 captureState('play-holding', async (page) => {
   await openPuzzle(page, PARTIAL_PROGRESS, 4);
+  await freezeClockOnHold(page);
   await stopCube(page);
-  // Freezes the monotonic clock inside the hold, which would otherwise end before the picture.
-  await page.evaluate(() => {
-    const frozenMs = performance.now();
-    performance.now = () => frozenMs;
-  });
 });
 
 captureState('play-paused', async (page) => {

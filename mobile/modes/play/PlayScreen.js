@@ -38,10 +38,7 @@ function SessionView() {
 
   return (
     <Screen>
-      <ScreenHeader
-        title={formatLeaderboard(leaderboard)}
-        subtitle={isAssisted && 'Step buttons · not ranked'}
-      >
+      <ScreenHeader title={formatLeaderboard(leaderboard)} subtitle={isAssisted && 'Not ranked'}>
         {isBoardVisible && (
           <IconButton icon="pause" label="Pause" onPress={() => dispatch({ type: 'pause' })} />
         )}

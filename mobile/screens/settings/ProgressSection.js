@@ -38,7 +38,7 @@ export function ProgressSection() {
         <ConfirmDialog
           icon="restore"
           title="Reset local progress?"
-          message="This locks 4D to 6D again, clears your best times on this phone and ends a paused run. Your online scores stay."
+          message="Your unlocks, best times and any paused run are cleared. Online scores stay."
           confirmTitle="Reset progress"
           onConfirm={confirmReset}
           onCancel={() => setStatus('idle')}

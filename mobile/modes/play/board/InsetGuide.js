@@ -10,6 +10,9 @@ import { describeInset } from './insetDescription.js';
 import { formatMeterRate } from './meter.js';
 import { DIRECTION_COLORS } from './PlaneInset.js';
 
+/** Larger text would wrap on a 320-point screen, and the board does not scroll. */
+const LEGEND_FONT_SCALE = 1.1;
+
 const LEGEND_ROWS = [
   { icon: 'rotate-right', color: DIRECTION_COLORS.clockwise, text: 'Orange: swipe left' },
   { icon: 'rotate-left', color: DIRECTION_COLORS.counterclockwise, text: 'Blue: swipe right' },
@@ -22,7 +25,12 @@ export function InsetLegend() {
       {LEGEND_ROWS.map(({ icon, color, text }) => (
         <View key={icon} style={styles.row}>
           <Icon name={icon} size={14} color={color} />
-          <AppText variant="caption" color={colors.textMuted} isCompact style={styles.text}>
+          <AppText
+            variant="caption"
+            color={colors.textMuted}
+            maxFontSizeMultiplier={LEGEND_FONT_SCALE}
+            style={styles.text}
+          >
             {text}
           </AppText>
         </View>

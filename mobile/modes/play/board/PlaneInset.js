@@ -73,14 +73,11 @@ export function PlaneInset({ scene: { dimension, hypercube }, size, label }) {
       aria-label={label}
       style={[styles.disc, isHolding && styles.holdingDisc]}
     >
-      <Svg
-        width={size}
-        height={size}
-        viewBox={`0 0 ${VIEW_BOX_SIZE} ${VIEW_BOX_SIZE}`}
-        style={isHolding && styles.dimmed}
-      >
-        <InsetLayers paths={paths} dotDiameter={DOT_DIAMETERS[dimension]} />
-      </Svg>
+      <View style={isHolding && styles.dimmed}>
+        <Svg width={size} height={size} viewBox={`0 0 ${VIEW_BOX_SIZE} ${VIEW_BOX_SIZE}`}>
+          <InsetLayers paths={paths} dotDiameter={DOT_DIAMETERS[dimension]} />
+        </Svg>
+      </View>
     </View>
   );
 }
