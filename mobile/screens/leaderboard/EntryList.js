@@ -1,31 +1,37 @@
-import { FlatList, RefreshControl, StyleSheet } from 'react-native';
+import { useDeferredValue, useLayoutEffect, useRef } from 'react';
+import { RefreshControl, ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { colors, getTint } from '../../utils/theme.js';
-import { EntryRow } from './EntryRow.js';
+import { ENTRY_ROW_HEIGHT, EntryRow } from './EntryRow.js';
 
-/** Fills a phone's screen; the other rows render after the first frame. */
-const INITIAL_ROW_COUNT = 12;
+/** The height of everything on the screen but the list, at its smallest. */
+const SURROUNDING_HEIGHT = 280;
+const NO_ENTRIES = [];
 
-export function EntryList({ label, entries, ownUserId, isRefreshing, onRefresh, emptyContent }) {
-  const renderEntry = ({ item: { rank, userId, displayName, timeMs } }) => (
-    <EntryRow
-      rank={rank}
-      displayName={displayName}
-      timeMs={timeMs}
-      isOwn={userId === ownUserId}
-      style={userId === ownUserId ? styles.ownRow : styles.row}
-    />
-  );
+/**
+ * Renders the rows that fit the screen at once, and the others in the background. Rows are keyed by
+ * index, so that another leaderboard changes their text and mounts nothing.
+ */
+export function EntryList({ label, entries = NO_ENTRIES, ownUserId, isRefreshing, onRefresh, emptyContent }) {
+  const scrollViewRef = useRef(null);
+  const { height } = useWindowDimensions();
+  const visibleRowCount = Math.ceil((height - SURROUNDING_HEIGHT) / ENTRY_ROW_HEIGHT);
+  const deferredEntries = useDeferredValue(entries, NO_ENTRIES);
+  const rows = [
+    ...entries.slice(0, visibleRowCount),
+    ...deferredEntries.slice(visibleRowCount, entries.length),
+  ];
+
+  useLayoutEffect(() => {
+    scrollViewRef.current.scrollTo({ y: 0, animated: false });
+  }, [label]);
+
   return (
-    <FlatList
+    <ScrollView
+      ref={scrollViewRef}
       role="region"
       aria-label={label}
       tabIndex={0}
-      data={entries}
-      keyExtractor={({ userId }) => userId}
-      renderItem={renderEntry}
-      initialNumToRender={INITIAL_ROW_COUNT}
-      ListEmptyComponent={emptyContent}
       indicatorStyle="white"
       contentContainerStyle={styles.content}
       refreshControl={
@@ -37,7 +43,19 @@ export function EntryList({ label, entries, ownUserId, isRefreshing, onRefresh, 
           progressBackgroundColor={colors.surfaceRaised}
         />
       }
-    />
+    >
+      {rows.length === 0 && emptyContent}
+      {rows.map(({ rank, userId, displayName, timeMs }, index) => (
+        <EntryRow
+          key={index}
+          rank={rank}
+          displayName={displayName}
+          timeMs={timeMs}
+          isOwn={userId === ownUserId}
+          style={userId === ownUserId ? styles.ownRow : styles.row}
+        />
+      ))}
+    </ScrollView>
   );
 }
 

@@ -6,6 +6,8 @@ import { formatDuration } from '../../utils/format.js';
 import { formatRank } from '../../utils/formatRank.js';
 import { colors, fonts, radii, spacing } from '../../utils/theme.js';
 
+export const ENTRY_ROW_HEIGHT = 48;
+
 const MEDAL_COLORS = { 1: '#FFD54F', 2: '#CFD2E0', 3: '#E0A070' };
 
 function Rank({ rank, isOwn }) {
@@ -66,7 +68,7 @@ export const { entryRowStyle } = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
-    minHeight: 48,
+    minHeight: ENTRY_ROW_HEIGHT,
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.xs,
   },

@@ -10,7 +10,7 @@ import { ScreenHeader } from '../../components/ScreenHeader.js';
 import { useAccount } from '../../contexts/AccountContext.js';
 import { useSelectedLeaderboard } from '../../contexts/SelectedLeaderboardContext.js';
 import { useRequest } from '../../hooks/useRequest.js';
-import { formatLeaderboard, getLeaderboardKey } from '../../utils/leaderboards.js';
+import { formatLeaderboard } from '../../utils/leaderboards.js';
 import { colors, spacing } from '../../utils/theme.js';
 import { CacheNote } from './CacheNote.js';
 import { EntryList } from './EntryList.js';
@@ -60,7 +60,6 @@ export function LeaderboardScreen() {
             <CacheNote isOffline={status === 'offline'} fetchedAt={list.fetchedAt} />
           )}
           <EntryList
-            key={getLeaderboardKey(leaderboard)}
             label={`Best times, ${formatLeaderboard(leaderboard)}`}
             entries={list?.entries}
             ownUserId={account?.userId}
