@@ -5,6 +5,7 @@ import {
   api,
   createPlayer,
   createScore,
+  deletePlayers,
   fillField,
   openAppSignedIn,
   signInAsNewPlayer,
@@ -16,6 +17,8 @@ const LIVE_UPDATE_TIMEOUT_MS = 3000;
 
 const getList = (page) => page.getByRole('region', { name: /^Best times/ });
 const getOwnRow = (page) => page.getByTestId('own-row');
+
+test.afterEach(deletePlayers);
 
 test('acceptance check 9: an offline solve is queued, and is listed once after reconnecting', async ({
   page,

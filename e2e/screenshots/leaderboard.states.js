@@ -1,7 +1,10 @@
+import { test } from '@playwright/test';
+
 import { openApp, openTab, pressButton, selectOption } from '../support/app.js';
 import {
   createPlayer,
   createScore,
+  deletePlayers,
   openAppSignedIn,
   refuseRequests,
   stallRequests,
@@ -19,6 +22,8 @@ async function openWithTimes(page, displayName, scores) {
   await openAppSignedIn(page, await createPlayer(displayName, scores));
   await openLeaderboard(page);
 }
+
+test.afterEach(deletePlayers);
 
 captureState('leaderboard-loading', async (page) => {
   await stallRequests(page, '/leaderboard');

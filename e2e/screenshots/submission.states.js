@@ -1,11 +1,19 @@
+import { test } from '@playwright/test';
+
 import { openApp } from '../support/app.js';
-import { createPlayer, openAppSignedIn, refuseRequests, stallRequests } from '../support/online.js';
+import {
+  createPlayer,
+  deletePlayers,
+  openAppSignedIn,
+  refuseRequests,
+  stallRequests,
+} from '../support/online.js';
 import { startPuzzle } from '../support/play.js';
 import { solvePuzzle } from '../support/playSolver.js';
 import { captureState } from './captureState.js';
 
 async function solveUntilStatus(page, statusText) {
-  await startPuzzle(page);
+  await startPuzzle(page, 3, 'Normal');
   await solvePuzzle(page);
   await page.getByText(statusText).scrollIntoViewIfNeeded();
 }
@@ -14,6 +22,8 @@ async function solveSignedIn(page, statusText) {
   await openAppSignedIn(page, await createPlayer('Robin'));
   await solveUntilStatus(page, statusText);
 }
+
+test.afterEach(deletePlayers);
 
 captureState('result-submission-sending', async (page) => {
   await stallRequests(page, '/scores');

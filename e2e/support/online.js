@@ -20,15 +20,21 @@ export function createScore(overrides) {
   return { ...defaults, achievedAt, sessionId: randomUUID(), ...overrides };
 }
 
+const createdTokens = [];
+
 /** Creates an account with a score for each of `scoreOverrides`, and returns its credentials. */
 export async function createPlayer(displayName, scoreOverrides = []) {
   const email = createEmail();
   await api.requestCode({ email });
   const { token } = await api.verifyCode({ email, code: await readCode(email) });
+  createdTokens.push(token);
   const profile = await api.updateProfile(token, { displayName });
   for (const overrides of scoreOverrides) await api.submitScore(token, createScore(overrides));
   return { token, ...profile };
 }
+
+/** Deletes the accounts that `createPlayer` made in this worker, so that later lists lack them. */
+export const deletePlayers = () => Promise.all(createdTokens.splice(0).map(api.deleteAccount));
 
 export function openAppSignedIn(page, credentials, records = {}) {
   return openApp(page, { records: { ...records, account: { credentials } } });

@@ -2,6 +2,7 @@ import * as v from 'valibot';
 
 import { DIMENSIONS } from '../hypercube/geometry.js';
 import { getBackoffDelay } from '../utils/backoff.js';
+import { createEmitter } from '../utils/emitter.js';
 import { DIFFICULTIES } from '../utils/leaderboards.js';
 import { createListSchema } from '../utils/schemas.js';
 
@@ -41,8 +42,8 @@ function isRejection({ code, fields }) {
  * @param {object} options `store` is the record store of `scoreQueueRecord`.
  */
 export function createScoreQueue({ api, accountStore, store }) {
-  const listeners = new Set();
-  const rankedListeners = new Set();
+  const statusChanges = createEmitter();
+  const rankedScores = createEmitter();
   /** By sessionId, since the app started. A stored entry without a status is queued. */
   const statuses = new Map();
   let isStarted = false;
@@ -54,7 +55,6 @@ export function createScoreQueue({ api, accountStore, store }) {
   const getEntries = () => store.getState().entries;
   const hasEntry = (sessionId) => getEntries().some((entry) => entry.sessionId === sessionId);
   const getUserId = () => accountStore.getCredentials()?.userId;
-  const notifyListeners = () => listeners.forEach((listener) => listener());
 
   function removeEntries(shouldRemove) {
     return store.updateState(({ entries }) => ({
@@ -67,7 +67,7 @@ export function createScoreQueue({ api, accountStore, store }) {
     try {
       const result = await accountStore.sendWithToken(() => api.submitScore(token, score), token);
       statuses.set(score.sessionId, { state: 'ranked', ...result });
-      rankedListeners.forEach((listener) => listener());
+      rankedScores.emit();
     } catch (error) {
       if (!isRejection(error)) return error;
       statuses.set(score.sessionId, REJECTED);
@@ -91,9 +91,10 @@ export function createScoreQueue({ api, accountStore, store }) {
     if (settledEntries.size > 0) {
       failureCount = 0;
       removeEntries((entry) => settledEntries.has(entry));
-      notifyListeners();
+      statusChanges.emit();
     }
 
+    // After an account change, these failures must not delay the next user's entries.
     if (token !== accountStore.getCredentials()?.token) return true;
     const retryAfterMs = Math.max(...errors.map((error) => error?.retryAfterMs ?? 0));
     if (settledEntries.size > 0 && retryAfterMs === 0) return true;
@@ -110,7 +111,7 @@ export function createScoreQueue({ api, accountStore, store }) {
 
   function markSendingAsQueued() {
     for (const [sessionId, status] of statuses) if (status === SENDING) statuses.delete(sessionId);
-    notifyListeners();
+    statusChanges.emit();
   }
 
   async function drain() {
@@ -138,7 +139,7 @@ export function createScoreQueue({ api, accountStore, store }) {
       const entry = v.parse(pendingScoreSchema, { ...score, userId });
       statuses.set(entry.sessionId, SENDING);
       store.updateState(({ entries }) => ({ entries: [...entries, entry] }));
-      notifyListeners();
+      statusChanges.emit();
     }
     const isStored = await store.flushState();
     retryNow();
@@ -172,14 +173,8 @@ export function createScoreQueue({ api, accountStore, store }) {
     },
 
     /** Calls `listener()` each time the server ranks a score. */
-    subscribeToRanked(listener) {
-      rankedListeners.add(listener);
-      return () => rankedListeners.delete(listener);
-    },
+    subscribeToRanked: rankedScores.subscribe,
 
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    subscribe: statusChanges.subscribe,
   };
 }

@@ -1,6 +1,7 @@
 import { AxiosError } from 'axios';
 
 import { createApi } from '../api/createApi.js';
+import { createEmitter } from '../utils/emitter.js';
 import { createErrorResponse } from './memoryServer.js';
 
 /** The values of the `refusal` switch that answer in place of the server. */
@@ -13,7 +14,7 @@ export const REFUSALS = {
   proxyError: { status: 400, data: '<html>Bad Request</html>', headers: {} },
 };
 
-const waitFor = (durationMs) => new Promise((resolve) => setTimeout(resolve, durationMs));
+const waitForDelay = (durationMs) => new Promise((resolve) => setTimeout(resolve, durationMs));
 
 /**
  * Connects the app's real API client to `server` through these switches:
@@ -22,7 +23,7 @@ const waitFor = (durationMs) => new Promise((resolve) => setTimeout(resolve, dur
  * - `refusal` is null, a key of REFUSALS, or 'lostResponse', which drops the server's response.
  */
 export function createMemoryNetwork(server) {
-  const connectivityListeners = new Set();
+  const connectivityChanges = createEmitter();
   const sockets = new Set();
   const requests = [];
   let switches = { delayMs: 0, isOffline: false, refusal: null };
@@ -39,7 +40,7 @@ export function createMemoryNetwork(server) {
     if (isOffline) throw new AxiosError('isOffline is true.', AxiosError.ERR_NETWORK);
 
     const response = REFUSALS[refusal] ?? server.handleRequest(request);
-    if (delayMs > 0) await waitFor(Math.min(delayMs, timeout));
+    if (delayMs > 0) await waitForDelay(Math.min(delayMs, timeout));
     if (delayMs >= timeout) throw new AxiosError('delayMs exceeds timeout.', AxiosError.ETIMEDOUT);
     if (refusal === 'lostResponse') throw new AxiosError('Response lost.', AxiosError.ERR_NETWORK);
     return { ...response };
@@ -70,9 +71,8 @@ export function createMemoryNetwork(server) {
     api: createApi({ baseUrl: 'http://memory.invalid', adapter, openSocket }),
     connectivity: {
       subscribe(listener) {
-        connectivityListeners.add(listener);
         listener(!switches.isOffline);
-        return () => connectivityListeners.delete(listener);
+        return connectivityChanges.subscribe(listener);
       },
     },
     sockets,
@@ -84,7 +84,7 @@ export function createMemoryNetwork(server) {
       switches = { ...switches, ...changes };
       if (switches.isOffline === wasOffline) return;
       if (switches.isOffline) sockets.forEach((socket) => socket.close());
-      connectivityListeners.forEach((listener) => listener(!switches.isOffline));
+      connectivityChanges.emit(!switches.isOffline);
     },
   };
 }

@@ -1,13 +1,14 @@
+import { createEmitter } from '../utils/emitter.js';
 import { getLeaderboardKey } from '../utils/leaderboards.js';
 
 const LISTED_COUNT = 50;
 
 /** The scores and rankings of the in-memory server. An account is `{ userId, displayName }`. */
 export function createMemoryScores() {
-  const listeners = new Set();
+  const changes = createEmitter();
   let scores = [];
 
-  const notifyListeners = (score) => listeners.forEach((listener) => listener(score.key));
+  const notifyListeners = (score) => changes.emit(score.key);
   const listAccountScores = (account) => scores.filter((score) => score.account === account);
 
   function getLeaderboard(leaderboard, ownAccount) {
@@ -64,9 +65,6 @@ export function createMemoryScores() {
       })),
 
     /** Calls `listener(key)` with the key of each leaderboard that changes. */
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    subscribe: changes.subscribe,
   };
 }

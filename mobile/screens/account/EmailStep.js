@@ -22,7 +22,7 @@ export function EmailStep({ initialEmail, onCodeSent }) {
     <AccountForm
       icon="podium"
       title="Join the leaderboard"
-      message="We email you a code, so there is no password. Other players never see your address."
+      message="No password needed: we email you a code. Your address stays private."
       field={
         <TextField
           label="Email"

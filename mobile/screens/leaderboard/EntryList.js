@@ -12,7 +12,14 @@ const NO_ENTRIES = [];
  * Renders the rows that fit the screen at once, and the others in the background. Rows are keyed by
  * index, so that another leaderboard changes their text and mounts nothing.
  */
-export function EntryList({ label, entries = NO_ENTRIES, ownUserId, isRefreshing, onRefresh, emptyContent }) {
+export function EntryList({
+  label,
+  entries = NO_ENTRIES,
+  ownUserId,
+  isRefreshing,
+  onRefresh,
+  emptyContent,
+}) {
   const scrollViewRef = useRef(null);
   const { height } = useWindowDimensions();
   const visibleRowCount = Math.ceil((height - SURROUNDING_HEIGHT) / ENTRY_ROW_HEIGHT);

@@ -87,7 +87,7 @@ export function OwnRow({ leaderboard, list }) {
   return (
     <UnrankedRow
       icon="account-circle-outline"
-      message={isOwnList ? 'You are not ranked here yet' : 'Your rank is not loaded yet'}
+      message={isOwnList ? 'Not ranked here yet' : 'Your rank is not loaded yet'}
       actionProps={isOwnList && { title: 'Play', onPress: () => openTab('Play') }}
     />
   );

@@ -91,7 +91,7 @@ describe('code step', () => {
 
     await typeText('6-digit code', '000000');
 
-    expect(screen.getByRole('alert')).toHaveTextContent(/wrong or has expired/);
+    expect(screen.getByRole('alert')).toHaveTextContent(/wrong or expired/);
   });
 
   test('the resend countdown shows the seconds left', async () => {

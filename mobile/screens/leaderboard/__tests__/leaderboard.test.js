@@ -59,6 +59,15 @@ describe('list', () => {
     expect(screen.getByText('Kai')).toBeVisible();
   });
 
+  test('it holds the top 50', async () => {
+    const services = await openLeaderboard();
+    for (let index = 0; index < 60; index++) await addPlayer(services, 'Sample', 7000 + index);
+
+    await pressButton('Refresh');
+
+    expect(screen.getAllByLabelText(/^Rank \d+,/)).toHaveLength(50);
+  });
+
   test('a leaderboard without times says how to get on it', async () => {
     await openLeaderboard();
 
@@ -115,6 +124,34 @@ describe('own row', () => {
     await pressButton('Play');
 
     expect(screen.getByRole('tab', { name: 'Play' })).toBeSelected();
+  });
+
+  test('it appears when a queued score is ranked outside the top 50', async () => {
+    const services = createTestServices();
+    const { server, network } = services;
+    for (let index = 0; index < 60; index++) server.addPlayer('Sample', EASY_3D, 7000);
+    const { userId } = server.signIn('robin@example.com', 'Robin');
+    const records = { scoreQueue: { entries: [createScore(1, { userId })] } };
+    network.setSwitches({ refusal: 'rateLimited' });
+    await renderApp({ server, network, records, signedInAs: 'Robin' });
+    await setSwitches(services, { refusal: null });
+    await openTab('Leaderboard');
+    expect(screen.getByText('Your 0:20.00 is queued')).toBeVisible();
+
+    await advanceTime(30_000);
+
+    expect(getOwnRow().getByLabelText('Rank 61, Robin (you), 0:20.00')).toBeVisible();
+  });
+
+  test('a local best can be submitted from it', async () => {
+    const records = { progress: { bestTimes: { '3-easy': createScore(1) } } };
+    await renderApp({ records, signedInAs: 'Robin' });
+    await openTab('Leaderboard');
+
+    await pressButton('Submit');
+    await advanceTime(REFETCH_INTERVAL_MS);
+
+    expect(getOwnRow().getByLabelText('Rank 1, Robin (you), 0:20.00')).toBeVisible();
   });
 
   test('sign-out removes it from the cache', async () => {

@@ -1,0 +1,11 @@
+/** A set of listeners. `subscribe(listener)` returns a function that unsubscribes it. */
+export function createEmitter() {
+  const listeners = new Set();
+  return {
+    emit: (value) => listeners.forEach((listener) => listener(value)),
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+  };
+}
