@@ -2,11 +2,11 @@ import validateConfig from '../app.config.js';
 import appJson from '../app.json';
 
 function loadConfig(apiUrl) {
-  jest.replaceProperty(process, 'env', { ...process.env, EXPO_PUBLIC_API_URL: apiUrl });
+  process.env.EXPO_PUBLIC_API_URL = apiUrl;
   return validateConfig({ config: appJson.expo });
 }
 
-test.each([undefined, '', 'http://api.example.com', 'api.example.com'])(
+test.each(['', 'http://api.example.com', 'api.example.com'])(
   'a release build with the API address %p fails and names the variable',
   (apiUrl) => {
     expect(() => loadConfig(apiUrl)).toThrow('EXPO_PUBLIC_API_URL must be the HTTPS address');

@@ -1,5 +1,5 @@
-import { act } from '@testing-library/react-native';
-import { BackHandler } from 'react-native';
+import { act, screen } from '@testing-library/react-native';
+import { BackHandler, Modal } from 'react-native';
 
 import { advanceTime } from './app.js';
 
@@ -13,8 +13,11 @@ export function mockBackHandler() {
   });
 }
 
-/** Calls the handlers from the newest to the oldest, as Android does, until one returns true. */
+/** As on Android: an open dialog takes the press, or else the newest handler that returns true. */
 export async function pressAndroidBack() {
-  await act(async () => backHandlers.some((handler) => handler()));
+  const dialog = screen.UNSAFE_queryAllByType(Modal).at(-1);
+  await act(async () =>
+    dialog ? dialog.props.onRequestClose() : backHandlers.some((handler) => handler()),
+  );
   await advanceTime(50);
 }
