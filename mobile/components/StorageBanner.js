@@ -23,7 +23,7 @@ function StorageWarning({ status, onRetry }) {
     <View style={[styles.position, { top }]}>
       <Card style={styles.banner}>
         <View style={styles.message}>
-          <ErrorMessage message={MESSAGES[status]} />
+          <ErrorMessage message={MESSAGES[status]} isCompact />
         </View>
         {status === 'saveFailed' && (
           <Button variant="text" title="Retry" label="Retry saving" isCompact onPress={onRetry} />

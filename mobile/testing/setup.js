@@ -13,6 +13,8 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 
+jest.mock('expo-haptics');
+
 // Every test fails if a component hands the UI thread a worklet that would crash on a phone.
 jest.mock('react-native-reanimated', () =>
   jest
