@@ -38,7 +38,9 @@ export function CodeStep({ email, onChangeEmail }) {
       message={
         <>
           {`${message}\n`}
-          <AppText variant="label">{email}</AppText>
+          <AppText variant="label" isCompact>
+            {email}
+          </AppText>
         </>
       }
       field={<CodeField {...form.fieldProps} onChangeText={changeCode} />}
