@@ -1,7 +1,6 @@
 import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
@@ -10,6 +9,7 @@ import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { ICON_FONT_ASSET } from './components/Icon.js';
 import { StorageBanner } from './components/StorageBanner.js';
 import { AccountProvider } from './contexts/AccountContext.js';
 import { RecordsProvider } from './contexts/RecordsContext.js';
@@ -26,7 +26,7 @@ const FONT_ASSETS = {
   Inter_400Regular,
   Inter_600SemiBold,
   Inter_700Bold,
-  ...MaterialCommunityIcons.font,
+  ...ICON_FONT_ASSET,
 };
 
 SplashScreen.preventAutoHideAsync();
