@@ -10,7 +10,7 @@ test('a tap on the hidden home button reveals it, and a second tap opens Home', 
   await openTab(page, 'Muse');
   await pressButton(page, 'Go');
   const controls = page.getByTestId('muse-controls');
-  await expect(controls).toHaveCSS('opacity', '0.01');
+  await expect(controls).toHaveCSS('opacity', '0.02');
   const { x, y } = await getCenter(getButton(page, 'Home'));
 
   await page.touchscreen.tap(x, y);

@@ -1,6 +1,6 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
-import { colors, fonts, radii, spacing } from '../utils/theme.js';
+import { colors, fonts, radii, spacing, TOUCH_TARGET_SIZE } from '../utils/theme.js';
 import { AppText } from './AppText.js';
 import { Icon } from './Icon.js';
 import { Touchable } from './Touchable.js';
@@ -31,7 +31,13 @@ export function Button({
       label={label}
       aria-busy={isBusy}
       onPress={isBusy ? undefined : onPress}
-      style={[styles.button, styles[variant], isFilled && { backgroundColor: accent }, style]}
+      style={[
+        styles.button,
+        styles[variant],
+        isCompact && styles.compact,
+        isFilled && { backgroundColor: accent },
+        style,
+      ]}
       {...touchableProps}
     >
       {isBusy && <ActivityIndicator aria-hidden size="small" color={contentColor} />}
@@ -55,6 +61,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
   },
   outlined: { borderWidth: 1, borderColor: colors.border },
-  text: { minHeight: 44 },
+  text: { minHeight: TOUCH_TARGET_SIZE },
+  compact: { minHeight: TOUCH_TARGET_SIZE },
   title: { flexShrink: 1, fontFamily: fonts.bold },
 });

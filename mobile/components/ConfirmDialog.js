@@ -13,7 +13,13 @@ export function ConfirmDialog({
   ...noticeProps
 }) {
   return (
-    <Dialog accent={colors.danger} onClose={() => isBusy || onCancel()} {...noticeProps}>
+    <Dialog
+      accent={colors.danger}
+      onClose={() => {
+        if (!isBusy) onCancel();
+      }}
+      {...noticeProps}
+    >
       {errorMessage && <ErrorMessage message={errorMessage} />}
       <Button
         variant="filled"

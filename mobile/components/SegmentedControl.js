@@ -21,7 +21,9 @@ export function SegmentedControl({ label, options, value, onChange, accent }) {
             role="radio"
             label={option.title}
             aria-checked={isSelected}
-            onPress={() => isSelected || onChange(option.value)}
+            onPress={() => {
+              if (!isSelected) onChange(option.value);
+            }}
             style={[styles.segment, isSelected && [styles.selected, selectedColors]]}
           >
             <AppText

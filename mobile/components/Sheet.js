@@ -23,14 +23,14 @@ const SLIDE_TIMING = { duration: 200, easing: Easing.out(Easing.cubic) };
  * A new `label` is announced and scrolls to the top. `onClose` must be memoized. Only the header
  * can be dragged, so that sliders and scrolling in `children` compete with no other gesture.
  */
-export function Sheet({ label, header, onClose, children }) {
+export function Sheet({ label, header, onClose, ...scrollViewProps }) {
   const offset = useSharedValue(ENTRY_OFFSET);
   const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
   useEffect(() => offset.set(withTiming(0, SLIDE_TIMING)), [offset]);
   useAndroidBack(onClose);
   useAnnouncement(label);
 
-  const dragToClose = useMemo(
+  const closeGesture = useMemo(
     () =>
       Gesture.Pan()
         .activeOffsetY(spacing.sm)
@@ -44,7 +44,7 @@ export function Sheet({ label, header, onClose, children }) {
 
   return (
     <Animated.View onAccessibilityEscape={onClose} style={[styles.sheet, slideStyle]}>
-      <GestureDetector gesture={dragToClose}>
+      <GestureDetector gesture={closeGesture}>
         <View collapsable={false} style={styles.header}>
           <View style={styles.handle} />
           <View style={styles.titleRow}>
@@ -53,9 +53,12 @@ export function Sheet({ label, header, onClose, children }) {
           </View>
         </View>
       </GestureDetector>
-      <ScrollView key={label} tabIndex={0} contentContainerStyle={styles.content}>
-        {children}
-      </ScrollView>
+      <ScrollView
+        key={label}
+        tabIndex={0}
+        contentContainerStyle={styles.content}
+        {...scrollViewProps}
+      />
     </Animated.View>
   );
 }

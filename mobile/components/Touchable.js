@@ -1,4 +1,4 @@
-import { Pressable, StyleSheet } from 'react-native';
+import { Platform, Pressable, StyleSheet } from 'react-native';
 
 import { TOUCH_TARGET_SIZE } from '../utils/theme.js';
 
@@ -15,6 +15,8 @@ export function Touchable({
     <Pressable
       role={role}
       aria-label={label}
+      // iOS has no trait for the tab role, so VoiceOver would read only the label.
+      accessibilityHint={role === 'tab' && Platform.OS === 'ios' ? 'Tab' : undefined}
       disabled={isDisabled}
       style={({ pressed }) => [
         styles.target,

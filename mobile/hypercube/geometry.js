@@ -15,12 +15,6 @@ export function getPlanes(dimension) {
   return planes;
 }
 
-/** Returns the index of plane `[i, j]` in `getPlanes(dimension)`. Requires `i < j`. */
-export function getPlaneIndex(dimension, i, j) {
-  'worklet';
-  return getPlanes(dimension).findIndex((plane) => plane[0] === i && plane[1] === j);
-}
-
 /** Returns the number of faces of `faceDimension`: 0 counts vertices, 1 edges, 2 squares, 3 cubes. */
 export function getFaceCount(dimension, faceDimension) {
   let orientationCount = 1;
@@ -30,13 +24,10 @@ export function getFaceCount(dimension, faceDimension) {
   return orientationCount * 2 ** (dimension - faceDimension);
 }
 
-/** Coordinate k of a vertex is +1 if bit k of its index is set, and −1 otherwise. */
-export function getVertexCoordinate(vertexIndex, coordinateIndex) {
-  'worklet';
-  return vertexIndex & (1 << coordinateIndex) ? 1 : -1;
-}
-
-/** An edge joins two vertices that differ only in the coordinate at `coordinateIndex`. */
+/**
+ * Coordinate k of a vertex is +1 if bit k of its index is set, and −1 otherwise.
+ * An edge joins two vertices that differ only in the coordinate at `coordinateIndex`.
+ */
 function createEdges(dimension) {
   'worklet';
   const edges = [];
@@ -70,17 +61,4 @@ export function createHypercube(dimension, initialPose) {
     frameCount: 0,
     projectedVertices: new Array(vertexCount * 3).fill(0),
   };
-}
-
-/** Returns the coordinates of one vertex at the current pose: the row vector `vertex · pose`. */
-export function getVertexPosition({ dimension, pose }, vertexIndex) {
-  'worklet';
-  const position = new Array(dimension).fill(0);
-  for (let row = 0; row < dimension; row++) {
-    const coordinate = getVertexCoordinate(vertexIndex, row);
-    for (let column = 0; column < dimension; column++) {
-      position[column] += coordinate * pose[row * dimension + column];
-    }
-  }
-  return position;
 }

@@ -12,7 +12,7 @@ export function formatPlane(plane) {
 }
 
 /** Screen readers mispronounce subscripts, so coordinate 0 is spoken as "x 1". */
-export function formatSpokenCoordinate(coordinateIndex) {
+function formatSpokenCoordinate(coordinateIndex) {
   return `x ${coordinateIndex + 1}`;
 }
 

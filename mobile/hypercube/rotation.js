@@ -1,4 +1,4 @@
-import { createHypercube, getPlaneCount } from './geometry.js';
+import { createHypercube, getPlaneCount, getPlanes } from './geometry.js';
 
 /** The largest magnitude of a rotation rate, in rad/s. */
 export const MAX_RATE = 2;
@@ -9,6 +9,11 @@ const ORTHONORMALIZATION_INTERVAL_FRAMES = 60;
 export function createZeroRates(dimension) {
   'worklet';
   return new Array(getPlaneCount(dimension)).fill(0);
+}
+
+/** Returns one rate per plane from an object such as `{ x1x3: 0.5 }`. Other planes get 0. */
+export function createRates(dimension, ratesByPlane) {
+  return getPlanes(dimension).map(([i, j]) => ratesByPlane[`x${i + 1}x${j + 1}`] ?? 0);
 }
 
 export function clampRate(rate) {

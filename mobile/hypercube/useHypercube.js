@@ -16,15 +16,17 @@ function createProjectedHypercube(dimension, pose, projection) {
  * Owns one cube on the UI thread and returns its scene:
  *
  * - `hypercube`: a shared value that notifies its readers once per update. Readers never mutate it.
- *   It holds a new object whenever the picture jumps: on `setPose` and on a new `projection`.
+ *   It holds a new object after each discontinuity: `setPose` or a new `projection`.
  * - `updateHypercube(mutate)`: a worklet that applies the worklet `mutate` and projects the result.
  * - `setPose(pose)`: callable from the JavaScript thread; without `pose` it sets the identity pose.
  *
  * A change of `dimension` or of the `initialPose` reference resets the cube.
  */
 export function useHypercube({ dimension, initialPose, projection = 'perspective' }) {
-  const [firstFrame] = useState(() => createProjectedHypercube(dimension, initialPose, projection));
-  const hypercube = useSharedValue(firstFrame);
+  const [initialHypercube] = useState(() =>
+    createProjectedHypercube(dimension, initialPose, projection),
+  );
+  const hypercube = useSharedValue(initialHypercube);
   const currentProjection = useSharedValue(projection);
 
   const updateHypercube = useCallback(

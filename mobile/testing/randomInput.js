@@ -66,8 +66,7 @@ export function createRandomInputs(services, pickItem) {
     {
       name: 'slide',
       weight: 30,
-      isAvailable: () =>
-        findReachable('aria-valuemax').some(({ props }) => props.role === 'slider'),
+      isAvailable: () => screen.queryAllByRole('adjustable').length > 0,
       perform: async () => {
         const sliders = screen.getAllByTestId('rate-slider', { includeHiddenElements: true });
         await act(async () =>

@@ -13,16 +13,20 @@ export async function openSandbox({ dimension = 3, rates = [], records } = {}) {
   return services;
 }
 
-/** Moves a slider in the open Axes sheet. `position` runs from 0 (−2 rad/s) to 80 (+2 rad/s). */
-export async function moveSlider(name, position) {
-  const slider = within(screen.getByRole('slider', { name })).getByTestId('rate-slider', {
+/** Drags a slider of the open Axes sheet through `positions`, from 0 (−2 rad/s) to 80 (+2 rad/s). */
+export async function moveSlider(name, ...positions) {
+  const slider = within(screen.getByRole('adjustable', { name })).getByTestId('rate-slider', {
     includeHiddenElements: true,
   });
-  fireEvent(slider, 'valueChange', position);
+  fireEvent(slider, 'slidingStart');
+  for (const position of positions) fireEvent(slider, 'valueChange', position);
+  fireEvent(slider, 'slidingComplete', positions.at(-1));
   await advanceTime(50);
 }
 
 /** Returns the rate that each slider in the open Axes sheet speaks, such as "+0.40". */
 export function getSliderRates() {
-  return screen.getAllByRole('slider').map(({ props }) => props['aria-valuetext'].split(' ')[0]);
+  return screen
+    .getAllByRole('adjustable')
+    .map(({ props }) => props['aria-valuetext'].split(' ')[0]);
 }

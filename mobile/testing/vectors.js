@@ -21,3 +21,15 @@ export function getOrthonormalityError({ dimension, pose }) {
   );
   return Math.max(...errors);
 }
+
+/** Returns the coordinates of one vertex at the current pose: the row vector `vertex · pose`. */
+export function getVertexPosition({ dimension, pose }, vertexIndex) {
+  const rows = splitRows(pose, dimension);
+  const vertex = rows.map((_, bit) => (vertexIndex & (1 << bit) ? 1 : -1));
+  return rows.map((_, column) =>
+    getDotProduct(
+      vertex,
+      rows.map((row) => row[column]),
+    ),
+  );
+}

@@ -1,8 +1,13 @@
 import * as fc from 'fast-check';
 
 import { hypercubeArbitrary } from '../../testing/arbitraries.js';
-import { getMaxDifference, getOrthonormalityError, splitRows } from '../../testing/vectors.js';
-import { createHypercube, DIMENSIONS, getVertexPosition } from '../geometry.js';
+import {
+  getMaxDifference,
+  getOrthonormalityError,
+  splitRows,
+  getVertexPosition,
+} from '../../testing/vectors.js';
+import { createHypercube, DIMENSIONS } from '../geometry.js';
 import { createPetriePose } from '../poses.js';
 import { PROJECTION_SCALE, projectVertices } from '../projection.js';
 

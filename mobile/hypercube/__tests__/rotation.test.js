@@ -1,8 +1,12 @@
 import * as fc from 'fast-check';
 
 import { hypercubeArbitrary } from '../../testing/arbitraries.js';
-import { getMaxDifference, getOrthonormalityError } from '../../testing/vectors.js';
-import { createHypercube, getVertexPosition } from '../geometry.js';
+import {
+  getMaxDifference,
+  getOrthonormalityError,
+  getVertexPosition,
+} from '../../testing/vectors.js';
+import { createHypercube } from '../geometry.js';
 import { projectVertices } from '../projection.js';
 import { rotateHypercube } from '../rotation.js';
 

@@ -9,7 +9,7 @@ import { useOpenTab } from '../../hooks/useOpenTab.js';
 import { colors, spacing } from '../../utils/theme.js';
 
 /** Invisible, but not 0: VoiceOver and TalkBack skip a fully transparent view. */
-const HIDDEN_OPACITY = 0.01;
+const HIDDEN_OPACITY = 0.02;
 
 /** The home and back buttons. Hidden, they take no touches but a screen reader still reaches them. */
 export function MuseControls({ isVisible, message }) {

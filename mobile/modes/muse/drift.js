@@ -2,16 +2,16 @@ import { getPlaneCount } from '../../hypercube/geometry.js';
 import { createRandomGenerator } from '../../utils/random.js';
 
 /** The largest rate of any plane at each speed, in rad/s. */
-export const MAX_RATES = { slow: 0.2, medium: 0.5, fast: 1 };
+const MAX_RATES = { slow: 0.2, medium: 0.5, fast: 1 };
 
 const DRIFT_INTERVAL_SECONDS = 20;
 const DRIFT_DURATION_SECONDS = 5;
 
-/** x₁x₃ keeps its direction and at least this share of the maximum, so the cube never stalls. */
-const MIN_STEADY_SHARE = 0.4;
+/** x₁x₃ keeps its direction and at least this fraction of the maximum, so the cube never stalls. */
+const MIN_STEADY_FRACTION = 0.4;
 const STEADY_PLANE_INDEX = 1;
 
-/** The distance, in points, that the cube moves from the center to spare an OLED screen. */
+/** The distance, in points, that the cube moves from the center to prevent OLED burn-in. */
 export const POSITION_DRIFT_RADIUS = 16;
 
 function createTargetRates({ dimension, speed, seed }, intervalIndex) {
@@ -20,17 +20,17 @@ function createTargetRates({ dimension, speed, seed }, intervalIndex) {
   const steadyDirection = seed % 2 === 0 ? 1 : -1;
   const targetRates = [];
   for (let planeIndex = 0; planeIndex < getPlaneCount(dimension); planeIndex++) {
-    const share =
+    const fraction =
       planeIndex === STEADY_PLANE_INDEX
-        ? steadyDirection * (MIN_STEADY_SHARE + (1 - MIN_STEADY_SHARE) * getRandom())
+        ? steadyDirection * (MIN_STEADY_FRACTION + (1 - MIN_STEADY_FRACTION) * getRandom())
         : getRandom() - getRandom();
-    targetRates.push(share * MAX_RATES[speed]);
+    targetRates.push(fraction * MAX_RATES[speed]);
   }
   return targetRates;
 }
 
 /** Eases from 0 to 1 as `progress` does, and stays at 1 beyond it. */
-function easeInOut(progress) {
+function getEasedProgress(progress) {
   'worklet';
   return (1 - Math.cos(Math.min(1, progress) * Math.PI)) / 2;
 }
@@ -43,7 +43,9 @@ function easeInOut(progress) {
 export function getDriftRates(config, elapsedSeconds) {
   'worklet';
   const intervalIndex = Math.floor(elapsedSeconds / DRIFT_INTERVAL_SECONDS);
-  const progress = easeInOut((elapsedSeconds % DRIFT_INTERVAL_SECONDS) / DRIFT_DURATION_SECONDS);
+  const progress = getEasedProgress(
+    (elapsedSeconds % DRIFT_INTERVAL_SECONDS) / DRIFT_DURATION_SECONDS,
+  );
   const targetRates = createTargetRates(config, intervalIndex);
   if (intervalIndex === 0 || progress === 1) return targetRates;
   return createTargetRates(config, intervalIndex - 1).map(

@@ -58,7 +58,7 @@ test('a zero button clears only its plane', async () => {
 
 test('a screen reader adjusts a slider by one step and hears the rate', async () => {
   await openAxes([1]);
-  const slider = screen.getByRole('slider', { name: 'x 1, x 2' });
+  const slider = screen.getByRole('adjustable', { name: 'x 1, x 2' });
 
   fireEvent(slider, 'accessibilityAction', { nativeEvent: { actionName: 'decrement' } });
   await advanceTime(50);
@@ -94,6 +94,26 @@ test('ending solo brings the other planes back', async () => {
   await pressButton('Close');
 
   expect(screen.getAllByText(/^x.x. /)).toHaveLength(3);
+});
+
+test('zeroing the solo plane ends solo', async () => {
+  await openAxes([1, 0.5]);
+  await pressButton('Nudge or solo x 1, x 3');
+  await toggleSolo('x 1, x 3');
+
+  await pressButton('Zero x 1, x 3');
+
+  expect(await isCubeMoving()).toBe(true);
+});
+
+test('after a drag down to 0, Restore brings back the rate from before the drag', async () => {
+  await openAxes([1.5]);
+  await moveSlider('x 1, x 2', 60, 41, 40);
+  await pressButton('Close');
+
+  await pressButton('Restore last rates');
+
+  expect(screen.getByText('x₁x₂ +1.50')).toBeVisible();
 });
 
 test('solo starts a plane that is at rest', async () => {

@@ -10,7 +10,7 @@ const parseRecord = (data) => v.parse(sandboxRecord.schema, data);
 const actionArbitrary = fc.oneof(
   fc.record({ type: fc.constant('selectDimension'), dimension: dimensionArbitrary }),
   fc.record({
-    type: fc.constant('setRate'),
+    type: fc.constant('slideRate'),
     planeIndex: fc.nat(14),
     rate: fc.double({ noNaN: true }),
   }),
@@ -28,7 +28,7 @@ test('after any actions the record is valid and reloads unchanged', () => {
 });
 
 test('a rate is clamped to ±2', () => {
-  const state = sandboxReducer(parseRecord({}), { type: 'setRate', planeIndex: 0, rate: -9 });
+  const state = sandboxReducer(parseRecord({}), { type: 'slideRate', planeIndex: 0, rate: -9 });
 
   expect(getRates(state)).toEqual([-2, 0, 0]);
 });
@@ -36,7 +36,7 @@ test('a rate is clamped to ±2', () => {
 test('a slider moved after Zero all starts from zeros, not from the kept rates', () => {
   const zeroedState = parseRecord({ rates: { 3: [1, 1, 1] }, isZeroed: true });
 
-  const state = sandboxReducer(zeroedState, { type: 'setRate', planeIndex: 1, rate: 0.5 });
+  const state = sandboxReducer(zeroedState, { type: 'slideRate', planeIndex: 1, rate: 0.5 });
 
   expect(getRates(state)).toEqual([0, 0.5, 0]);
 });

@@ -6,10 +6,10 @@ import { advanceTime, openTab, pressButton, renderApp } from '../../testing/app.
 import { setAppState } from '../../testing/appState.js';
 import { getDrawnVertices } from '../../testing/canvas.js';
 import { createTestServices } from '../../testing/services.js';
-import { projectVertices } from '../projection.js';
+import { projectVertices } from '../../hypercube/projection.js';
 
-jest.mock('../projection.js', () => {
-  const projection = jest.requireActual('../projection.js');
+jest.mock('../../hypercube/projection.js', () => {
+  const projection = jest.requireActual('../../hypercube/projection.js');
   // Copies the properties that mark the function as a worklet.
   const spy = Object.assign(jest.fn(projection.projectVertices), projection.projectVertices);
   return { ...projection, projectVertices: spy };
@@ -53,7 +53,7 @@ describe('with Home visited and Sandbox rotating', () => {
   });
 
   test('no frame work runs once both have lost focus', async () => {
-    await openTab('Leaderboard');
+    await openTab('Play');
 
     expect(await countFrames()).toBe(0);
   });
