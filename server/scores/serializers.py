@@ -1,10 +1,11 @@
-from datetime import UTC
+from datetime import datetime
 from typing import Any
 
 from rest_framework import serializers
 
 from core.serializers import RequestSerializer
 from scores.models import MAX_TIME_MS, MIN_TIME_MS, Difficulty, Dimension
+from scores.selectors import Entry
 
 
 class LeaderboardQuerySerializer(RequestSerializer):
@@ -41,11 +42,20 @@ class ScoreResultSerializer(serializers.Serializer[Any]):
 
 class LeaderboardEntrySerializer(serializers.Serializer[Any]):
     rank = serializers.IntegerField()
-    userId = serializers.UUIDField(source="account_id")
-    displayName = serializers.CharField(source="display_name")
-    timeMs = serializers.IntegerField(source="time_ms")
-    # A fixed zone saves looking up the current one for every entry.
-    achievedAt = serializers.DateTimeField(source="achieved_at", default_timezone=UTC)
+    userId = serializers.UUIDField()
+    displayName = serializers.CharField()
+    timeMs = serializers.IntegerField()
+    achievedAt = serializers.DateTimeField()
+
+    def to_representation(self, instance: Entry) -> dict[str, Any]:
+        # The fields above define the schema. Converting through them is several times slower.
+        return {
+            "rank": instance.rank,
+            "userId": str(instance.account_id),
+            "displayName": instance.display_name,
+            "timeMs": instance.time_ms,
+            "achievedAt": datetime.fromisoformat(instance.achieved_at_text),
+        }
 
 
 class LeaderboardSerializer(serializers.Serializer[Any]):

@@ -1,0 +1,15 @@
+from collections.abc import Callable
+
+from django.http import HttpRequest, HttpResponse
+from django.utils.decorators import sync_only_middleware
+
+Handler = Callable[[HttpRequest], HttpResponse]
+
+
+@sync_only_middleware
+def run_middleware_synchronously(get_response: Handler) -> Handler:
+    """As the last entry of MIDDLEWARE, makes Django run the earlier ones in synchronous mode.
+
+    In asynchronous mode, every hook of Django's own middleware costs a thread switch.
+    """
+    return get_response
