@@ -16,14 +16,18 @@ REQUIRED_VARIABLES = {
 }
 
 
-def run_deploy_check(variables):
+def run_production_command(arguments, variables):
     return subprocess.run(
-        [sys.executable, "manage.py", "check", "--deploy", "--fail-level", "WARNING"],
+        [sys.executable, "manage.py", *arguments],
         cwd=settings.BASE_DIR,
         env={"PATH": os.environ["PATH"]} | variables,
         capture_output=True,
         text=True,
     )
+
+
+def run_deploy_check(variables):
+    return run_production_command(["check", "--deploy", "--fail-level", "WARNING"], variables)
 
 
 def test_deploy_check_is_clean():
@@ -37,6 +41,25 @@ def test_missing_variable_is_named(missing_name):
     variables = {name: value for name, value in REQUIRED_VARIABLES.items() if name != missing_name}
 
     assert f"Set the {missing_name} environment variable" in run_deploy_check(variables).stderr
+
+
+def test_blank_variable_is_named():
+    result = run_deploy_check(REQUIRED_VARIABLES | {"ALLOWED_HOSTS": " "})
+
+    assert "Set the ALLOWED_HOSTS environment variable" in result.stderr
+
+
+@pytest.mark.parametrize(
+    ("name", "value", "expected"),
+    [
+        ("SECRET_KEY", "$random", "$random"),
+        ("ALLOWED_HOSTS", "a.example.com, b.example.com", ["a.example.com", "b.example.com"]),
+    ],
+)
+def test_variable_is_read_as_typed(name, value, expected):
+    result = run_production_command(["diffsettings"], REQUIRED_VARIABLES | {name: value})
+
+    assert f"{name} = {expected!r}" in result.stdout.splitlines()
 
 
 def test_migrations_match_the_models(db, capsys):
