@@ -1,6 +1,7 @@
 import unicodedata
 from typing import Any
 
+import regex
 from rest_framework import serializers
 
 from accounts import display_names
@@ -8,9 +9,16 @@ from accounts.codes import CODE_LENGTH
 from core.serializers import RequestSerializer
 
 
-class LowercaseEmailField(serializers.EmailField):
+def remove_invisible_characters(text: str) -> str:
+    """Remove the direction marks and zero-width characters that pasted text can hold."""
+    return regex.sub(r"\p{Default_Ignorable_Code_Point}", "", text)
+
+
+class NormalizedEmailField(serializers.EmailField):
     def to_internal_value(self, data: Any) -> str:
-        return super().to_internal_value(data).lower()
+        # Mail delivery applies NFKC to the domain, so all such spellings reach one mailbox.
+        email = remove_invisible_characters(super().to_internal_value(data))
+        return unicodedata.normalize("NFKC", email).strip().lower()
 
 
 class DisplayNameField(serializers.CharField):
@@ -19,14 +27,14 @@ class DisplayNameField(serializers.CharField):
 
 
 class CodeRequestSerializer(RequestSerializer):
-    email = LowercaseEmailField(max_length=254)
+    email = NormalizedEmailField(max_length=254)
 
 
 class VerifyRequestSerializer(CodeRequestSerializer):
     code = serializers.CharField(help_text=f"{CODE_LENGTH} digits. Spaces are ignored.")
 
     def validate_code(self, value: str) -> str:
-        digits = "".join(value.split())
+        digits = "".join(remove_invisible_characters(value).split())
         if len(digits) != CODE_LENGTH or not digits.isdecimal():
             raise serializers.ValidationError(f"Enter the {CODE_LENGTH} digits from the email.")
         # A keypad can produce the digits of any script.

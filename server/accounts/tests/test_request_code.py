@@ -40,7 +40,8 @@ def test_code_is_not_stored_in_plain_text():
 
 
 @pytest.mark.parametrize(
-    "email", ["", "ada", "ada@example", "a@b.com\nBcc: c@d.com", "a" * 250 + "@b.com", None, []]
+    "email",
+    ["", "ada", "ada@example", "\u200b", "a@b.com\nBcc: c@d.com", "a" * 250 + "@b.com", None, []],
 )
 def test_invalid_address_is_refused_with_the_field_named(email):
     response = request_code(email)

@@ -40,15 +40,26 @@ def test_first_sign_in_generates_an_id_and_a_name():
     assert re.fullmatch(r"Player \d{4}", result["displayName"])
 
 
-def test_case_and_spaces_in_the_address_name_one_account(advance_clock):
-    first = verify_code(receive_code(" Ada@Example.COM "), " Ada@Example.COM ")
+@pytest.mark.parametrize(
+    ("typed_email", "email"),
+    [
+        pytest.param(" Ada@Example.COM ", "ada@example.com", id="case and spaces"),
+        pytest.param("\u200e ada@example.com\u200b", "ada@example.com", id="invisible characters"),
+        pytest.param("ada@ｅｘａｍｐｌｅ.com", "ada@example.com", id="full-width letters"),
+        pytest.param("ada@bu\u0308cher.example", "ada@bücher.example", id="combining accent"),
+    ],
+)
+def test_spellings_of_an_address_name_one_account(advance_clock, typed_email, email):
+    first = verify_code(receive_code(typed_email), typed_email)
     advance_clock(minutes=1)
-    second = verify_code(receive_code("ada@example.com"), "ada@example.com")
+    second = verify_code(receive_code(email), email)
 
     assert first.json()["userId"] == second.json()["userId"]
 
 
-@pytest.mark.parametrize("typed_code", ["000042", " 000 042\n", "000\u00a0042", "٠٠٠٠٤٢"])
+@pytest.mark.parametrize(
+    "typed_code", ["000042", " 000 042\n", "000\u00a0042", "\u202a000042\u202c", "٠٠٠٠٤٢"]
+)
 def test_code_is_accepted_as_typed(monkeypatch, typed_code):
     monkeypatch.setattr("secrets.randbelow", lambda limit: 42)
     request_code()
