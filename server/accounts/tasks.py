@@ -4,6 +4,7 @@ from django.template.loader import render_to_string
 
 from accounts.codes import CODE_LIFETIME, generate_code, purge_expired_codes
 from accounts.sessions import purge_expired_sessions
+from core.throttling import purge_expired_throttle_entries
 
 
 class MailDeliveryError(Exception):
@@ -34,3 +35,4 @@ def send_sign_in_code(code_id: int) -> None:
 def purge_expired_rows() -> None:
     purge_expired_codes()
     purge_expired_sessions()
+    purge_expired_throttle_entries()

@@ -2,6 +2,7 @@ from smtplib import SMTPRecipientsRefused
 from unittest.mock import Mock
 
 import pytest
+from django.db import connection
 
 from accounts.codes import create_pending_code
 from accounts.models import Session, SignInAddress, SignInCode
@@ -78,6 +79,18 @@ def test_purge_removes_only_expired_rows(advance_clock, age, expected_counts):
 
     counts = [model.objects.count() for model in (SignInCode, SignInAddress, Session)]
     assert counts == expected_counts
+
+
+@pytest.mark.parametrize(("minutes", "expected_count"), [(59, 1), (61, 0)])
+def test_purge_removes_only_expired_throttle_entries(advance_clock, minutes, expected_count):
+    request_code()
+    advance_clock(minutes=minutes)
+
+    purge_expired_rows()
+
+    with connection.cursor() as cursor:
+        cursor.execute("SELECT COUNT(*) FROM throttle_cache")
+        assert cursor.fetchone() == (expected_count,)
 
 
 def test_purge_is_scheduled():
