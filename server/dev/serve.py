@@ -12,8 +12,11 @@ try:
     from django.core.management import call_command
 
     from dev.database import create_database_if_missing, drop_database
-except ModuleNotFoundError:
-    sys.exit("The server's packages are missing. Run: poetry -C server install")
+
+    os.environ["DJANGO_SETTINGS_MODULE"] = "dev.settings"
+    django.setup()  # Imports the installed apps, and with them most of the other packages.
+except ModuleNotFoundError as error:
+    sys.exit(f"The server's packages are missing ({error.name}). Run: poetry -C server install")
 
 
 def parse_arguments() -> argparse.Namespace:
@@ -25,6 +28,8 @@ def parse_arguments() -> argparse.Namespace:
 
 
 def prepare_database(*, reset: bool) -> None:
+    if not settings.DATABASES["default"].get("NAME"):
+        sys.exit("Set DATABASE_URL to an address with a database name, like postgres:///orthant.")
     try:
         if reset:
             drop_database(settings.DATABASE_URL)
@@ -37,8 +42,6 @@ def prepare_database(*, reset: bool) -> None:
 
 def main() -> None:
     arguments = parse_arguments()
-    os.environ["DJANGO_SETTINGS_MODULE"] = "dev.settings"
-    django.setup()
     prepare_database(reset=arguments.reset)
     print(f"Orthant server: http://{arguments.host}:{arguments.port}", flush=True)
     uvicorn.run(
