@@ -5,6 +5,7 @@ import re
 import signal
 import time
 import uuid
+from contextlib import suppress
 
 import httpx
 import pytest
@@ -112,6 +113,14 @@ def test_bad_body_gets_a_quick_4xx(http, body, expected_status):
     response = http.post("/auth/verify", content=body, headers=headers, timeout=2)
 
     assert response.status_code == expected_status
+
+
+def test_canceled_requests_release_their_database_connections(player):
+    for timeout_ms in list(range(1, 21)) * 5:
+        with suppress(httpx.TimeoutException):
+            player.get("/leaderboard?d=3&difficulty=easy", timeout=timeout_ms / 1_000)
+
+    assert player.get("/health").status_code == 200
 
 
 @pytest.mark.usefixtures("_redis_outage")

@@ -21,7 +21,7 @@ times_near_bucket_edges = st.sampled_from([1_500, 1_599, 1_600, 1_601, 1_650, 1_
 
 @pytest.fixture
 def slower_client(client):
-    """A player in second place, behind `client`."""
+    """A player with rank 2, slower than `client`."""
     submit_score(client, 4_000)
     return add_players([5_000])[0]
 

@@ -9,7 +9,7 @@ def list_values(leaderboard, field):
     return [entry[field] for entry in leaderboard["entries"]]
 
 
-def test_empty_leaderboard(client):
+def test_empty_leaderboard_has_no_entries(client):
     assert get_leaderboard(client) == {"entries": [], "ownEntry": None}
 
 
@@ -26,6 +26,13 @@ def test_player_is_listed_once_with_the_best_time(account, client):
         "achievedAt": "2025-06-01T12:00:00Z",
     }
     assert get_leaderboard(client) == {"entries": [expected], "ownEntry": expected}
+
+
+@pytest.mark.parametrize("achieved_at", ["0001-01-01T00:00:00Z", "2025-06-01T12:00:00.120000Z"])
+def test_achieved_at_is_listed_unchanged(client, achieved_at):
+    submit_score(client, 5_000, achievedAt=achieved_at)
+
+    assert list_values(get_leaderboard(), "achievedAt") == [achieved_at]
 
 
 def test_signed_out_caller_has_no_own_entry():
