@@ -13,7 +13,11 @@ const FULL_PROGRESS = createProgress(6, {
   '5-easy': 48_050,
   '6-easy': 94_730,
 });
-const STEP_BUTTON_PROGRESS = { ...FULL_PROGRESS, prefersStepButtons: true };
+const STEP_BUTTON_PROGRESS = {
+  ...FULL_PROGRESS,
+  assistedBestTimes: FULL_PROGRESS.bestTimes,
+  prefersStepButtons: true,
+};
 
 const openWithProgress = (page, progress) => openApp(page, { records: { progress } });
 
@@ -82,8 +86,8 @@ captureState('play-select-partly-unlocked', (page) => openPlaySelect(page, PARTI
 captureState('play-select-all-unlocked', (page) => openPlaySelect(page, FULL_PROGRESS));
 
 captureState('play-select-step-buttons', async (page) => {
-  await openPlaySelect(page, FULL_PROGRESS);
-  await page.getByRole('switch', { name: 'Step buttons' }).click();
+  await openPlaySelect(page, STEP_BUTTON_PROGRESS);
+  await page.getByRole('switch', { name: 'Step buttons' }).scrollIntoViewIfNeeded();
 });
 
 captureState('play-select-continue', async (page) => {

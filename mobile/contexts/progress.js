@@ -20,21 +20,26 @@ const unlockedSchema = v.pipe(
   ),
 );
 
-/** `userId` is null for a time set while signed out. `isAssisted` marks a run with step buttons. */
+/** `userId` is null for a time set while signed out. */
 const bestTimeSchema = v.object({
   timeMs: v.pipe(v.number(), v.integer(), v.minValue(0)),
   sessionId: v.string(),
   achievedAt: v.pipe(v.string(), v.isoTimestamp()),
   userId: v.fallback(v.nullable(v.string()), null),
-  isAssisted: v.fallback(v.boolean(), false),
 });
+
+const bestTimesSchema = v.fallback(
+  createMapSchema(v.picklist(LEADERBOARD_KEYS), bestTimeSchema),
+  {},
+);
 
 export const progressRecord = {
   key: 'progress',
   version: 1,
   schema: v.object({
     unlocked: v.fallback(unlockedSchema, INITIAL_PROGRESS.unlocked),
-    bestTimes: v.fallback(createMapSchema(v.picklist(LEADERBOARD_KEYS), bestTimeSchema), {}),
+    bestTimes: bestTimesSchema,
+    assistedBestTimes: bestTimesSchema,
     prefersStepButtons: v.fallback(v.boolean(), false),
   }),
 };

@@ -11,6 +11,7 @@ const SCORE = {
   sessionId: 'first-session',
 };
 const SIGNED_OUT = { userId: null, isAssisted: false };
+const ASSISTED = { userId: null, isAssisted: true };
 const PROGRESS = applyScore(INITIAL_PROGRESS, SCORE, SIGNED_OUT);
 
 describe('unlocking', () => {
@@ -19,12 +20,14 @@ describe('unlocking', () => {
   });
 
   test('only the first solve of a dimension reports an unlock', () => {
-    expect(evaluateScore(INITIAL_PROGRESS, SCORE).unlockedDimension).toBe(4);
-    expect(evaluateScore(PROGRESS, { ...SCORE, difficulty: 'hard' }).unlockedDimension).toBeNull();
+    const hardScore = { ...SCORE, difficulty: 'hard' };
+
+    expect(evaluateScore(INITIAL_PROGRESS, SCORE, SIGNED_OUT).unlockedDimension).toBe(4);
+    expect(evaluateScore(PROGRESS, hardScore, SIGNED_OUT).unlockedDimension).toBeNull();
   });
 
   test('a 6D solve unlocks nothing', () => {
-    const progress = { unlocked: [3, 4, 5, 6], bestTimes: {} };
+    const progress = { ...INITIAL_PROGRESS, unlocked: [3, 4, 5, 6] };
 
     const { unlocked } = applyScore(progress, { ...SCORE, dimension: 6 }, SIGNED_OUT);
 
@@ -67,9 +70,23 @@ describe('unsubmitted scores', () => {
   });
 
   test('exclude a best time set with step buttons', () => {
-    const { bestTimes } = applyScore(INITIAL_PROGRESS, SCORE, { userId: null, isAssisted: true });
+    const { bestTimes } = applyScore(INITIAL_PROGRESS, SCORE, ASSISTED);
 
     expect(getUnsubmittedScores(bestTimes)).toEqual([]);
+  });
+
+  test('keep a swipe time after a faster run with step buttons', () => {
+    const { bestTimes } = applyScore(PROGRESS, { ...SCORE, timeMs: 5000 }, ASSISTED);
+
+    expect(getUnsubmittedScores(bestTimes)).toEqual([SCORE]);
+  });
+
+  test('include a swipe time that is slower than an earlier run with step buttons', () => {
+    const progress = applyScore(INITIAL_PROGRESS, { ...SCORE, timeMs: 5000 }, ASSISTED);
+
+    const { bestTimes } = applyScore(progress, SCORE, SIGNED_OUT);
+
+    expect(getUnsubmittedScores(bestTimes)).toEqual([SCORE]);
   });
 });
 
@@ -77,7 +94,12 @@ describe('the stored record', () => {
   const parseProgress = (data) => v.parse(progressRecord.schema, data);
 
   test('starts with only 3D unlocked', () => {
-    expect(parseProgress({})).toEqual({ unlocked: [3], bestTimes: {}, prefersStepButtons: false });
+    expect(parseProgress({})).toEqual({
+      unlocked: [3],
+      bestTimes: {},
+      assistedBestTimes: {},
+      prefersStepButtons: false,
+    });
   });
 
   test('drops an invalid best time alone', () => {

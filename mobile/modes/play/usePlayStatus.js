@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { useProgress } from '../../contexts/progress.js';
+import { getLatestBestTime } from '../../contexts/progressRules.js';
 import { formatDuration } from '../../utils/format.js';
-import { formatLeaderboard, parseLeaderboardKey } from '../../utils/leaderboards.js';
+import { formatLeaderboard } from '../../utils/leaderboards.js';
 import { formatPausedSession } from './messages.js';
 import { useSessionInState } from './SessionStoreContext.js';
 
@@ -10,7 +11,7 @@ import { useSessionInState } from './SessionStoreContext.js';
 export function usePlayStatus() {
   const navigation = useNavigation();
   const pausedSession = useSessionInState('paused');
-  const { unlocked, bestTimes } = useProgress();
+  const progress = useProgress();
 
   if (pausedSession) {
     return {
@@ -21,13 +22,10 @@ export function usePlayStatus() {
     };
   }
 
-  const [latestEntry] = Object.entries(bestTimes).sort(
-    ([, a], [, b]) => Date.parse(b.achievedAt) - Date.parse(a.achievedAt),
-  );
-  if (!latestEntry) return null;
-  const [key, { timeMs }] = latestEntry;
+  const bestTime = getLatestBestTime(progress);
+  if (!bestTime) return null;
   return {
-    badge: `${Math.max(...unlocked)}D unlocked`,
-    detail: `${formatLeaderboard(parseLeaderboardKey(key))} best ${formatDuration(timeMs)}`,
+    badge: `${Math.max(...progress.unlocked)}D unlocked`,
+    detail: `${formatLeaderboard(bestTime)} best ${formatDuration(bestTime.timeMs)}`,
   };
 }

@@ -20,7 +20,7 @@ export function useSaveResult() {
     const { dimension, difficulty, isAssisted } = session;
     const score = getScore(session);
     const userId = account?.userId ?? null;
-    const evaluation = evaluateScore(progressStore.getState(), score);
+    const evaluation = evaluateScore(progressStore.getState(), score, { isAssisted });
 
     setSelectedLeaderboard({ dimension, difficulty });
     await Promise.all([

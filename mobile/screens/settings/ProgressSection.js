@@ -5,15 +5,16 @@ import { ListCard } from '../../components/ListCard.js';
 import { ListRow } from '../../components/ListRow.js';
 import { Section } from '../../components/Section.js';
 import { useProgress } from '../../contexts/progress.js';
+import { hasBestTime } from '../../contexts/progressRules.js';
 import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import { useSessionStore } from '../../modes/play/SessionStoreContext.js';
 import { colors } from '../../utils/theme.js';
 
 export function ProgressSection() {
-  const { bestTimes, resetProgress } = useProgress();
+  const { resetProgress, ...progress } = useProgress();
   const { dispatch } = useSessionStore();
   const [status, setStatus] = useState('idle');
-  const isReset = status === 'reset' && Object.keys(bestTimes).length === 0;
+  const isReset = status === 'reset' && !hasBestTime(progress);
   const resetMessage = isReset ? 'Progress was reset.' : undefined;
   useAnnouncement(resetMessage);
 

@@ -10,6 +10,7 @@ import {
   restartApp,
 } from '../../../testing/app.js';
 import { solvePuzzle, startPuzzle } from '../../../testing/play.js';
+import { createProgress } from '../../../testing/progress.js';
 
 const MAX_ACTION_COUNT = 200;
 const RECORDS = { progress: { prefersStepButtons: true } };
@@ -55,6 +56,19 @@ test('the setting survives a restart', async () => {
   await startPuzzle();
 
   expect(screen.getAllByRole('button', { name: /^Step (up|down)/ })).toHaveLength(6);
+});
+
+test('a card shows the best time of the selected controls', async () => {
+  const progress = {
+    ...createProgress(4, { '3-easy': 9810 }),
+    assistedBestTimes: createProgress(4, { '3-easy': 31_500 }).bestTimes,
+  };
+  await renderApp({ records: { progress } });
+  await openTab('Play');
+
+  await pressControl('switch', 'Step buttons');
+
+  expect(screen.getByRole('button', { name: /^3D .*Step best 0:31\.50$/ })).toBeVisible();
 });
 
 test('Hard is solved from the announcements alone, and unlocks the next dimension', async () => {

@@ -11,17 +11,17 @@ import { formatDuration } from '../../../utils/format.js';
 import { colors, fonts, spacing } from '../../../utils/theme.js';
 import { getActivePlaneCount } from '../rules.js';
 
-export function DimensionCard({ dimension, isLocked, bestTime, onPress }) {
+export function DimensionCard({ dimension, isLocked, isAssisted, bestTimeMs, onPress }) {
   const name = HYPERCUBE_NAMES[dimension];
   const detail = isLocked
     ? `Complete ${dimension - 1}D to unlock`
     : `${getPlaneCount(dimension)} axes · ${getActivePlaneCount(dimension)} spinning`;
-  const bestTitle = bestTime?.isAssisted ? 'Best, steps' : 'Best';
-  const bestText = bestTime && formatDuration(bestTime.timeMs);
+  const bestTitle = isAssisted ? 'Step best' : 'Best';
+  const bestText = bestTimeMs === null ? null : formatDuration(bestTimeMs);
 
   return (
     <Touchable
-      label={`${dimension}D ${name}, ${detail}${bestTime ? `, ${bestTitle} ${bestText}` : ''}`}
+      label={`${dimension}D ${name}, ${detail}${bestText ? `, ${bestTitle} ${bestText}` : ''}`}
       isDisabled={isLocked}
       onPress={onPress}
       style={[cardStyle, styles.card]}
@@ -47,7 +47,7 @@ export function DimensionCard({ dimension, isLocked, bestTime, onPress }) {
             {detail}
           </AppText>
         </View>
-        {bestTime && (
+        {bestText && (
           <View>
             <AppText variant="caption" color={colors.textMuted}>
               {bestTitle}

@@ -5,6 +5,7 @@ import { Card } from '../../../components/Card.js';
 import { IconButton } from '../../../components/IconButton.js';
 import { ListRow } from '../../../components/ListRow.js';
 import { useProgress } from '../../../contexts/progress.js';
+import { hasBestTime } from '../../../contexts/progressRules.js';
 import { formatLeaderboard } from '../../../utils/leaderboards.js';
 import { colors, getTint } from '../../../utils/theme.js';
 import { ABANDON_MESSAGES, formatPausedSession } from '../messages.js';
@@ -24,7 +25,7 @@ export function NextStepCard() {
   const { setSession } = useSessionStore();
   const pausedSession = useSessionInState('paused');
   const abandonedSession = useSessionInState('abandoned');
-  const { bestTimes } = useProgress();
+  const progress = useProgress();
 
   if (pausedSession) {
     return (
@@ -48,7 +49,7 @@ export function NextStepCard() {
           />
         </Card>
       )}
-      {Object.keys(bestTimes).length === 0 && (
+      {!hasBestTime(progress) && (
         <OfferCard
           icon="school"
           title="Learn to play"

@@ -9,8 +9,8 @@ import { Screen } from '../../../components/Screen.js';
 import { ScreenBody } from '../../../components/ScreenBody.js';
 import { ScreenHeader } from '../../../components/ScreenHeader.js';
 import { useProgress } from '../../../contexts/progress.js';
+import { getBestTimeMs } from '../../../contexts/progressRules.js';
 import { DIMENSIONS } from '../../../hypercube/geometry.js';
-import { getLeaderboardKey } from '../../../utils/leaderboards.js';
 import { colors } from '../../../utils/theme.js';
 import { formatPausedSession } from '../messages.js';
 import { DIFFICULTY_RULES } from '../rules.js';
@@ -24,7 +24,8 @@ const SPIN_DESCRIPTIONS = { easy: 'Gentle spin', normal: 'Brisk spin', hard: 'Fa
 
 export function PlaySelectScreen() {
   const navigation = useNavigation();
-  const { unlocked, bestTimes } = useProgress();
+  const progress = useProgress();
+  const { unlocked, prefersStepButtons } = progress;
   const pausedSession = useSessionInState('paused');
   const startSession = useStartSession();
   const [difficulty, setDifficulty] = useState('easy');
@@ -33,6 +34,11 @@ export function PlaySelectScreen() {
   const startDimension = (dimension) => {
     setDimensionToConfirm(null);
     startSession({ dimension, difficulty });
+  };
+
+  const selectDimension = (dimension) => {
+    if (pausedSession) setDimensionToConfirm(dimension);
+    else startDimension(dimension);
   };
 
   return (
@@ -56,8 +62,9 @@ export function PlaySelectScreen() {
             key={dimension}
             dimension={dimension}
             isLocked={!unlocked.includes(dimension)}
-            bestTime={bestTimes[getLeaderboardKey({ dimension, difficulty })]}
-            onPress={() => (pausedSession ? setDimensionToConfirm : startDimension)(dimension)}
+            isAssisted={prefersStepButtons}
+            bestTimeMs={getBestTimeMs(progress, { dimension, difficulty }, prefersStepButtons)}
+            onPress={() => selectDimension(dimension)}
           />
         ))}
         <StepButtonsSetting />

@@ -12,7 +12,7 @@ export function StepButtonsSetting() {
         role="switch"
         aria-checked={prefersStepButtons}
         title="Step buttons"
-        detail="Play with buttons and spoken hints. These runs unlock cubes and keep a best time, but never go on a leaderboard."
+        detail="Play with buttons and spoken hints. These runs unlock cubes and keep their own best times, but never go on a leaderboard."
         accessory={
           <Icon
             name={prefersStepButtons ? 'toggle-switch' : 'toggle-switch-off-outline'}
