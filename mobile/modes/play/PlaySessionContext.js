@@ -1,9 +1,9 @@
 import { createContext, use, useEffect, useEffectEvent, useState } from 'react';
-import { AppState } from 'react-native';
 
 import { reduceSession } from './session.js';
 import { createSessionStore } from './sessionStore.js';
 import { SessionStoreContext, useSessionInState } from './SessionStoreContext.js';
+import { useAutoPause } from './useAutoPause.js';
 import { useSaveResult } from './useSaveResult.js';
 
 const ResultContext = createContext(null);
@@ -24,14 +24,7 @@ function ResultProvider({ children }) {
 /** Keeps the Play session in memory across screens, and pauses it when the app is not active. */
 export function PlaySessionProvider({ children }) {
   const [store] = useState(() => createSessionStore(reduceSession));
-
-  useEffect(() => {
-    // Timers stop in the background, so the return needs a tick to end an expired pause.
-    const subscription = AppState.addEventListener('change', (appState) =>
-      store.dispatch({ type: appState === 'active' ? 'tick' : 'pause' }),
-    );
-    return () => subscription.remove();
-  }, [store]);
+  useAutoPause(store);
 
   return (
     <SessionStoreContext value={store}>
