@@ -63,11 +63,11 @@ describe('swipes', () => {
 });
 
 describe('stillness', () => {
-  test('acceptance check 7: a rate of 0.02 on Hard is not solved after 2 s', () => {
+  test('a rate of 0.02 on Hard is not solved after 2 s', () => {
     expect(sendEvent(startSession([0.02, 0, 0], 'hard'), 'tick', 2000).state).toBe('running');
   });
 
-  test('acceptance check 8: holding every rate under 0.05 on Easy for 1 s stops the timer', () => {
+  test('holding every rate under 0.05 on Easy for 1 s stops the timer', () => {
     const session = sendEvent(startHold(), 'tick', 6000);
 
     expect(session.state).toBe('solved');
