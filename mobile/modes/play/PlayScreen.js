@@ -46,10 +46,12 @@ function SessionView() {
           <IconButton icon="play" label="Resume run" onPress={() => dispatch({ type: 'resume' })} />
         )}
       </ScreenHeader>
-      <StatusStrip>
-        <SessionTimer />
-        {isBoardVisible && <StillnessMeter />}
-      </StatusStrip>
+      {!hasExpired && (
+        <StatusStrip>
+          <SessionTimer />
+          {isBoardVisible && <StillnessMeter />}
+        </StatusStrip>
+      )}
       {isBoardVisible && <PuzzleBoard scene={scene} />}
       {!isBoardVisible && !hasExpired && <PauseDialog leaderboard={leaderboard} />}
       {hasExpired && <ExpiredDialog leaderboard={leaderboard} />}

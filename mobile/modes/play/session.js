@@ -92,7 +92,8 @@ function pauseSession(session, event, now) {
 }
 
 function selectAxis(session, { axis }) {
-  return axis in session.rates ? { ...session, selectedAxis: axis } : session;
+  if (session.rates[axis] === undefined) return session;
+  return { ...session, selectedAxis: axis, lastAdjustment: null };
 }
 
 function adjustRate(session, { delta }, now) {

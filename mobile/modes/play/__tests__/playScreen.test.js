@@ -92,6 +92,14 @@ describe('while running', () => {
     expect(screen.queryByText('−0.212')).toBeNull();
   });
 
+  test('selecting another plane hides the change of the last swipe', async () => {
+    await swipeCube(-530);
+
+    await pressButton('Next axis');
+
+    expect(screen.queryByText('−0.212')).toBeNull();
+  });
+
   test('a swipe plays one light haptic', async () => {
     await swipeCube(300);
 

@@ -80,6 +80,18 @@ test('Hard is solved from the announcements alone, and unlocks the next dimensio
   expect(screen.getByText('4D is unlocked')).toBeVisible();
 });
 
+test('every step is announced, even if the description stays the same', async () => {
+  await renderApp({ records: { progress: { ...createProgress(6), prefersStepButtons: true } } });
+  await startPuzzle(6, 'Hard');
+  while (!getLastAnnouncement().includes('Not circling')) await pressButton('Next axis');
+  const announcement = getLastAnnouncement();
+  AccessibilityInfo.announceForAccessibility.mockClear();
+
+  await pressButton('Step up 0.01');
+
+  expect(AccessibilityInfo.announceForAccessibility.mock.calls).toEqual([[announcement]]);
+});
+
 test('a run with step buttons is not submitted, and Result says so', async () => {
   const { api } = await renderApp({ records: RECORDS, signedInAs: 'Robin' });
   const submitScore = jest.spyOn(api, 'submitScore');

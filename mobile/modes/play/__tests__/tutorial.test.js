@@ -96,6 +96,12 @@ describe('in the tutorial', () => {
     expect(screen.getByText(/Swipe left instead/)).toBeVisible();
   });
 
+  test('a weak swipe is told that speed sets the change', async () => {
+    await swipeCube(-300);
+
+    expect(screen.getByText(/A faster swipe pushes harder/)).toBeVisible();
+  });
+
   test('an overshoot asks for a slow swipe back', async () => {
     await swipeCube(-500);
     await swipeCube(-1000);

@@ -10,7 +10,7 @@ import { formatPlane, formatSpokenPlane } from '../../../hypercube/labels.js';
 import { colors, MAX_CONTENT_WIDTH, spacing, TOUCH_TARGET_SIZE } from '../../../utils/theme.js';
 import { useSessionStore, useSessionValue } from '../SessionStoreContext.js';
 import { AxisPicker } from './AxisPicker.js';
-import { InsetDescription, InsetLegend } from './InsetGuide.js';
+import { InsetGuide } from './InsetGuide.js';
 import { PlaneInset } from './PlaneInset.js';
 import { SwipeArea } from './SwipeArea.js';
 
@@ -25,7 +25,6 @@ const INSET_HEIGHT_RATIO = 0.21;
 export function AxisPanel({ scene, isSelectionDisabled }) {
   const { dispatch } = useSessionStore();
   const selectedAxis = useSessionValue((session) => session.selectedAxis);
-  const isAssisted = useSessionValue((session) => session.isAssisted);
   const planes = useMemo(() => getPlanes(scene.dimension), [scene.dimension]);
   const spokenPlane = formatSpokenPlane(planes[selectedAxis]);
 
@@ -39,7 +38,7 @@ export function AxisPanel({ scene, isSelectionDisabled }) {
     <Card style={styles.panel}>
       <View style={styles.selection}>
         <SwipeArea gestureTestId="inset-swipe">
-          <PlaneInset scene={scene} size={insetSize} label={`Inset of ${spokenPlane}`} />
+          <PlaneInset scene={scene} size={insetSize} label={`Dial of ${spokenPlane}`} />
         </SwipeArea>
         <View style={styles.details}>
           <View
@@ -51,11 +50,11 @@ export function AxisPanel({ scene, isSelectionDisabled }) {
             <AppText variant="title" maxFontSizeMultiplier={1.15} style={styles.plane}>
               {formatPlane(planes[selectedAxis])}
             </AppText>
-            <AppText variant="caption" color={colors.textMuted} isCompact>
+            <AppText variant="caption" color={colors.textMuted} maxFontSizeMultiplier={1.15}>
               selected
             </AppText>
           </View>
-          {isAssisted ? <InsetDescription spokenPlane={spokenPlane} /> : <InsetLegend />}
+          <InsetGuide panelWidth={panelWidth} spokenPlane={spokenPlane} />
           <Button
             variant={isSelectionDisabled ? 'outlined' : 'filled'}
             accent={isSelectionDisabled ? colors.text : colors.play}

@@ -23,8 +23,8 @@ export function PuzzleBoard({ scene, isSelectionDisabled = false, children }) {
   return (
     <>
       <SessionRotation scene={scene} />
-      <SwipeArea gestureTestId="cube-swipe" style={styles.cube}>
-        <HypercubeCanvas scene={scene} />
+      <SwipeArea gestureTestId="cube-swipe" style={styles.swipeArea}>
+        <HypercubeCanvas scene={scene} style={styles.canvas} />
         {children}
         <SwipeFeedback />
       </SwipeArea>
@@ -37,6 +37,7 @@ export function PuzzleBoard({ scene, isSelectionDisabled = false, children }) {
 }
 
 const styles = StyleSheet.create({
-  cube: { flex: 1 },
+  swipeArea: { flex: 1 },
+  canvas: { marginHorizontal: spacing.sm, marginVertical: spacing.xs },
   controls: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
 });

@@ -9,7 +9,7 @@ import { useSessionValue } from '../SessionStoreContext.js';
 
 const DISPLAY_DURATION_MS = 1200;
 
-/** Briefly shows the rate change that the last swipe or step applied. */
+/** Briefly shows the rate change that the last swipe or step applied to the selected plane. */
 export function SwipeFeedback() {
   const adjustment = useSessionValue((session) => session.lastAdjustment);
   const [expiredAdjustment, setExpiredAdjustment] = useState(adjustment);
@@ -19,7 +19,7 @@ export function SwipeFeedback() {
     return () => clearTimeout(timeoutId);
   }, [adjustment]);
 
-  if (adjustment === expiredAdjustment) return null;
+  if (adjustment === null || adjustment === expiredAdjustment) return null;
   return (
     <View testID="swipe-feedback" style={styles.pill}>
       <Icon

@@ -26,9 +26,10 @@ function getVertexValues({ dimension, pose, vertexCount }, weights) {
 /** Returns an arc from the top of the ring through `turns` of it, clockwise if positive. */
 function buildArc(turns) {
   'worklet';
+  if (turns === 0) return '';
   const segmentCount = Math.ceil(Math.abs(turns) * RING_SEGMENT_COUNT);
   let path = '';
-  for (let index = 0; segmentCount > 0 && index <= segmentCount; index++) {
+  for (let index = 0; index <= segmentCount; index++) {
     const angle = (2 * Math.PI * turns * index) / segmentCount;
     path += index === 0 ? 'M' : 'L';
     path += formatPoint(Math.sin(angle), Math.cos(angle));

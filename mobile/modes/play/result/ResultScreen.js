@@ -60,7 +60,7 @@ export function ResultScreen({ route }) {
         {!isAssisted && <ShareScoreButton score={score} />}
       </ScreenHeader>
       <ScreenBody>
-        <View style={styles.hero}>
+        <View style={styles.outcome}>
           <SolvedCube dimension={score.dimension} pose={pose} />
           <ResultSummary result={result} />
         </View>
@@ -89,6 +89,6 @@ export function ResultScreen({ route }) {
 }
 
 const styles = StyleSheet.create({
-  hero: { flexGrow: 1, justifyContent: 'center', gap: spacing.sm, paddingBottom: spacing.xs },
+  outcome: { flexGrow: 1, justifyContent: 'center', gap: spacing.sm, paddingBottom: spacing.xs },
   actions: { gap: spacing.sm },
 });

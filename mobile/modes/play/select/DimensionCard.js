@@ -15,7 +15,7 @@ export function DimensionCard({ dimension, isLocked, isAssisted, bestTimeMs, onP
   const name = HYPERCUBE_NAMES[dimension];
   const detail = isLocked
     ? `Complete ${dimension - 1}D to unlock`
-    : `${getPlaneCount(dimension)} axes · ${getActivePlaneCount(dimension)} spinning`;
+    : `${getPlaneCount(dimension)} axes · ${getActivePlaneCount(dimension)}\u00A0spinning`;
   const bestTitle = isAssisted ? 'Step best' : 'Best';
   const bestText = bestTimeMs === null ? null : formatDuration(bestTimeMs);
 
@@ -91,6 +91,6 @@ const styles = StyleSheet.create({
     marginLeft: spacing.xs,
   },
   description: { flexShrink: 1, gap: 2 },
-  title: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.xs },
+  title: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 6 },
   time: { fontFamily: fonts.bold },
 });

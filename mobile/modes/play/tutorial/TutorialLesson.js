@@ -28,7 +28,7 @@ export function TutorialLesson() {
 
   return (
     <>
-      <View style={styles.coach}>
+      <View style={styles.instructions}>
         <View style={styles.steps}>
           {TUTORIAL_STEPS.map((name, index) => (
             <View
@@ -52,7 +52,7 @@ export function TutorialLesson() {
 }
 
 const styles = StyleSheet.create({
-  coach: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+  instructions: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
   steps: { flexDirection: 'row', gap: spacing.xs },
   step: { flex: 1, height: 4, borderRadius: radii.pill, backgroundColor: colors.border },
   reachedStep: { backgroundColor: colors.play },
