@@ -21,13 +21,23 @@ function createResponseError({ data, headers }) {
  * request keeps its owner when the account changes. `adapter` and `openSocket` replace the network.
  */
 export function createApi({ baseUrl, adapter, openSocket = (url) => new WebSocket(url) }) {
-  const client = createAxios({
-    baseURL: baseUrl,
-    timeout: REQUEST_TIMEOUT_MS,
-    transitional: { clarifyTimeoutError: true },
-    validateStatus: () => true,
-    adapter,
-  });
+  const client = createAxios({ baseURL: baseUrl, validateStatus: () => true, adapter });
+
+  /**
+   * Does not use axios's `timeout`: iOS restarts that one whenever data arrives, and Android reports
+   * it as a network error.
+   */
+  async function sendWithTimeout(config) {
+    const controller = new AbortController();
+    const timer = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
+    try {
+      return await client.request({ ...config, signal: controller.signal });
+    } catch {
+      throw new ApiError(controller.signal.aborted ? 'timeout' : 'network_error');
+    } finally {
+      clearTimeout(timer);
+    }
+  }
 
   /**
    * A captive portal answers anything with 200, so a success must also have `expectedField` in its
@@ -35,9 +45,7 @@ export function createApi({ baseUrl, adapter, openSocket = (url) => new WebSocke
    */
   async function sendRequest(method, url, { token, expectedField, ...config }) {
     const headers = token ? { Authorization: `Bearer ${token}` } : {};
-    const response = await client.request({ method, url, headers, ...config }).catch((error) => {
-      throw new ApiError(error.code === 'ETIMEDOUT' ? 'timeout' : 'network_error');
-    });
+    const response = await sendWithTimeout({ method, url, headers, ...config });
     const isSuccess = expectedField
       ? response.status < 300 && response.data?.[expectedField] != null
       : response.status === 204;

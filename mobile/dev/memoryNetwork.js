@@ -1,6 +1,6 @@
 import { AxiosError } from 'axios';
 
-import { createApi } from '../api/createApi.js';
+import { createApi, REQUEST_TIMEOUT_MS } from '../api/createApi.js';
 import { createEmitter } from '../utils/emitter.js';
 import { createErrorResponse } from './memoryServer.js';
 
@@ -18,7 +18,7 @@ const waitForDelay = (durationMs) => new Promise((resolve) => setTimeout(resolve
 
 /**
  * Connects the app's real API client to `server` through these switches:
- * - `delayMs` delays each response. From the client's timeout on, the request times out.
+ * - `delayMs` delays each response. From REQUEST_TIMEOUT_MS on, the client aborts the request.
  * - `isOffline` fails each request, and is reported by `connectivity`.
  * - `refusal` is null, a key of REFUSALS, or 'lostResponse', which drops the server's response.
  */
@@ -28,7 +28,7 @@ export function createMemoryNetwork(server) {
   const requests = [];
   let switches = { delayMs: 0, isOffline: false, refusal: null };
 
-  async function adapter({ method, url, params, data, headers, timeout }) {
+  async function adapter({ method, url, params, data, headers }) {
     const { delayMs, isOffline, refusal } = switches;
     const request = {
       route: `${method} ${url}`,
@@ -40,8 +40,7 @@ export function createMemoryNetwork(server) {
     if (isOffline) throw new AxiosError('isOffline is true.', AxiosError.ERR_NETWORK);
 
     const response = REFUSALS[refusal] ?? server.handleRequest(request);
-    if (delayMs > 0) await waitForDelay(Math.min(delayMs, timeout));
-    if (delayMs >= timeout) throw new AxiosError('delayMs exceeds timeout.', AxiosError.ETIMEDOUT);
+    if (delayMs > 0) await waitForDelay(Math.min(delayMs, REQUEST_TIMEOUT_MS));
     if (refusal === 'lostResponse') throw new AxiosError('Response lost.', AxiosError.ERR_NETWORK);
     return { ...response };
   }

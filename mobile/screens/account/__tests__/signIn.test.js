@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { REQUEST_TIMEOUT_MS } from '../../../api/createApi.js';
 import { TEST_CODE } from '../../../dev/memoryServer.js';
 import { advanceTime, openTab, pressButton, renderApp, restartApp } from '../../../testing/app.js';
 import { mockBackHandler, pressAndroidBack } from '../../../testing/backButton.js';
@@ -43,6 +44,15 @@ describe('email step', () => {
 
     expect(screen.getByRole('alert')).toHaveTextContent(/offline/);
     expect(screen.getByLabelText('Email')).toHaveDisplayValue(EMAIL);
+  });
+
+  test('a timeout is reported as one, not as being offline', async () => {
+    await setSwitches(await openSignIn(), { delayMs: Infinity });
+    await requestCode(EMAIL);
+
+    await advanceTime(REQUEST_TIMEOUT_MS);
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/took too long/);
   });
 
   test('a rate limit says how long to wait', async () => {
