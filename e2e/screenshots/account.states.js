@@ -146,3 +146,10 @@ captureState('settings-deletion-failed', async (page) => {
   await pressButton(page, 'Delete account');
   await waitForAlert(page);
 });
+
+captureState('settings-deletion-signed-out', async (page) => {
+  await openDeletion(page);
+  await refuseRequests(page, '/me', 401, 'unauthorized');
+  await pressButton(page, 'Delete account');
+  await getButton(page, 'Sign in again').waitFor();
+});

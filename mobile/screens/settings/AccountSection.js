@@ -70,6 +70,7 @@ export function AccountSection() {
   }
 
   function openSignIn() {
+    setUserIdToDelete(null);
     setOutcomeMessage(null);
     navigation.navigate('SignIn');
   }
@@ -98,6 +99,7 @@ export function AccountSection() {
           userId={userIdToDelete}
           onDeleted={handleDeleted}
           onCancel={() => setUserIdToDelete(null)}
+          onSignIn={openSignIn}
         />
       )}
     </Section>

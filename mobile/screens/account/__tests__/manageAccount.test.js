@@ -116,11 +116,18 @@ describe('deletion', () => {
     expect(network.listRequests('delete /me')).toEqual([]);
   });
 
-  test('a failure is shown in the dialog, and the user stays signed in', async () => {
+  test('a failure is shown in the dialog', async () => {
     await setSwitches(await openSettings(), { isOffline: true });
 
     await deleteAccount();
+
     expect(screen.getByRole('alert')).toHaveTextContent(/offline/);
+  });
+
+  test('after a failure the user stays signed in', async () => {
+    await setSwitches(await openSettings(), { isOffline: true });
+    await deleteAccount();
+
     await pressButton('Cancel');
 
     expect(getButton('Sign out')).toBeVisible();
@@ -150,7 +157,7 @@ describe('deletion', () => {
     expect(readRecord(storage, 'leaderboardCache').lists).toEqual({});
   });
 
-  test('local bests stay, and are offered to the next account', async () => {
+  test('its local bests are not offered to the next account', async () => {
     const records = { progress: { bestTimes: { '3-easy': createScore(1) } } };
     const services = await openSettings({ records });
     await pressButton('Submit your best times');
@@ -159,6 +166,16 @@ describe('deletion', () => {
 
     await signInAs(services, 'Kai');
 
-    expect(getButton('Submit time')).toBeVisible();
+    expect(screen.queryByRole('button', { name: /^Submit/ })).toBeNull();
+  });
+
+  test('after a 401 the dialog leads to Sign in', async () => {
+    const { server } = await openSettings();
+    server.revokeTokens();
+    await deleteAccount();
+
+    await pressButton('Sign in again');
+
+    expect(screen.getByLabelText('Email')).toBeVisible();
   });
 });
