@@ -90,6 +90,24 @@ test('from first launch to deletion, after which local progress remains', async 
   await expect(getDimensionCard(page, 4)).toBeEnabled();
 });
 
+test('a queued score is not credited to the next user who signs in', async ({ page, context }) => {
+  await openAppSignedIn(page, await createPlayer('First User'));
+  await context.setOffline(true);
+  await startPuzzle(page, 3, 'Normal');
+  await solvePuzzle(page);
+  await pressButton(page, 'Home');
+  await openTab(page, 'Settings');
+  await pressButton(page, 'Sign out');
+  await context.setOffline(false);
+
+  await pressButton(page, 'Sign in');
+  await signInAsNewPlayer(page);
+  await page.getByRole('button', { name: /^Continue as Player/ }).click();
+  await openTab(page, 'Leaderboard');
+
+  await expect(page.getByText('Not ranked here yet')).toBeVisible();
+});
+
 test("a second client's top time appears on an open Leaderboard within 3 s", async ({ page }) => {
   const rival = await createPlayer('Second Client');
   await openApp(page);

@@ -3,14 +3,14 @@ import { ActivityIndicator } from 'react-native';
 
 import { useAccount } from '../contexts/AccountContext.js';
 import { useLocalBests } from '../contexts/localBests.js';
-import { useSubmissionStatus } from '../contexts/ScoreQueueContext.js';
+import { usePendingScores, useSubmissionStatus } from '../contexts/ScoreQueueContext.js';
 import { useAnnouncement } from '../hooks/useAnnouncement.js';
 import { formatDuration } from '../utils/format.js';
 import { formatRank } from '../utils/formatRank.js';
 import { colors } from '../utils/theme.js';
 import { ListRow } from './ListRow.js';
 
-function getRowProps({ score, status, isSignedIn, onSignIn, onSubmit }) {
+function getRowProps({ score, status, isSignedIn, isInOwnQueue, onSignIn, onSubmit }) {
   if (status?.state === 'ranked') {
     const isBestTime = status.bestTimeMs === score.timeMs;
     return {
@@ -43,6 +43,13 @@ function getRowProps({ score, status, isSignedIn, onSignIn, onSubmit }) {
       accessory: <ActivityIndicator aria-hidden color={colors.textMuted} />,
     };
   }
+  if (status?.state === 'queued' && !isInOwnQueue) {
+    return {
+      icon: 'cloud-clock-outline',
+      title: 'Queued for another account',
+      detail: 'Sign in with the account that set this time to send it.',
+    };
+  }
   if (status?.state === 'queued') {
     return {
       icon: 'cloud-clock-outline',
@@ -64,10 +71,12 @@ export function SubmissionStatusRow({ score }) {
   const { account } = useAccount();
   const { submitScores } = useLocalBests();
   const status = useSubmissionStatus(score.sessionId);
+  const pendingScores = usePendingScores();
   const rowProps = getRowProps({
     score,
     status,
     isSignedIn: account !== null,
+    isInOwnQueue: pendingScores.some(({ sessionId }) => sessionId === score.sessionId),
     onSignIn: () => navigation.navigate('SignIn'),
     onSubmit: () => submitScores([score]),
   });

@@ -158,6 +158,16 @@ describe('a 401', () => {
     expect(screen.getByText(RANKED)).toBeVisible();
   });
 
+  test('keeps the score for its owner if another user signs in from Result', async () => {
+    await setSwitches(await solveWith({ refusal: 'unauthorized' }), NO_FAULT);
+
+    await pressButton('Sign in to submit');
+    await completeSignIn(getTestEmail('Kai'));
+    await pressButton(/^Continue as/);
+
+    expect(screen.getByText('Queued for another account')).toBeVisible();
+  });
+
   test('leaves the list on the Leaderboard, now signed out', async () => {
     const { server } = await solveWith(NO_FAULT);
     server.revokeTokens();
