@@ -1,5 +1,4 @@
-const RANK_FORMAT = new Intl.NumberFormat('en-US');
-
+/** Formats 12345 as "12,345". Avoids Intl, which in Hermes calls into the platform for each row. */
 export function formatRank(rank) {
-  return RANK_FORMAT.format(rank);
+  return String(rank).replace(/\B(?=(\d{3})+$)/g, ',');
 }

@@ -1,6 +1,7 @@
 import { useDeferredValue, useLayoutEffect, useRef } from 'react';
 import { RefreshControl, ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
+import { useRequest } from '../../hooks/useRequest.js';
 import { colors, getTint } from '../../utils/theme.js';
 import { ENTRY_ROW_HEIGHT, EntryRow } from './EntryRow.js';
 
@@ -12,15 +13,10 @@ const NO_ENTRIES = [];
  * Renders the rows that fit the screen at once, and the others in the background. Rows are keyed by
  * index, so that another leaderboard changes their text and mounts nothing.
  */
-export function EntryList({
-  label,
-  entries = NO_ENTRIES,
-  ownUserId,
-  isRefreshing,
-  onRefresh,
-  emptyContent,
-}) {
+export function EntryList({ label, entries = NO_ENTRIES, ownUserId, onRefresh, emptyContent }) {
   const scrollViewRef = useRef(null);
+  // Only a pull sets `refreshing`: set from elsewhere, it shifts the scroll position on iOS.
+  const { runRequest, isPending: isRefreshing } = useRequest();
   const { height } = useWindowDimensions();
   const visibleRowCount = Math.ceil((height - SURROUNDING_HEIGHT) / ENTRY_ROW_HEIGHT);
   const deferredEntries = useDeferredValue(entries, NO_ENTRIES);
@@ -44,7 +40,7 @@ export function EntryList({
       refreshControl={
         <RefreshControl
           refreshing={isRefreshing}
-          onRefresh={onRefresh}
+          onRefresh={() => runRequest(onRefresh)}
           tintColor={colors.play}
           colors={[colors.play]}
           progressBackgroundColor={colors.surfaceRaised}

@@ -7,22 +7,37 @@ import { formatRank } from '../../utils/formatRank.js';
 import { colors, fonts, radii, spacing } from '../../utils/theme.js';
 
 export const ENTRY_ROW_HEIGHT = 48;
+export const RANK_SIZE = 28;
 
 const MEDAL_COLORS = { 1: '#FFD54F', 2: '#CFD2E0', 3: '#E0A070' };
 
 function Rank({ rank, isOwn }) {
   const medalColor = MEDAL_COLORS[rank];
   const textColor = isOwn ? colors.play : colors.textMuted;
+  const text = (
+    <AppText
+      variant="secondary"
+      color={medalColor ? colors.textOnAccent : textColor}
+      isTabular
+      isCompact
+      style={styles.rank}
+    >
+      {formatRank(rank)}
+    </AppText>
+  );
+  if (!medalColor) return text;
+  return <View style={[styles.medal, { backgroundColor: medalColor }]}>{text}</View>;
+}
+
+/** "(you)" moves to a second line before the name is truncated. */
+function OwnName({ displayName }) {
   return (
-    <View style={[styles.rank, { backgroundColor: medalColor }]}>
-      <AppText
-        variant="secondary"
-        color={medalColor ? colors.textOnAccent : textColor}
-        isTabular
-        isCompact
-        style={styles.bold}
-      >
-        {formatRank(rank)}
+    <View style={styles.ownName}>
+      <AppText variant="label" isCompact numberOfLines={1} style={styles.truncated}>
+        {displayName}
+      </AppText>
+      <AppText variant="label" color={colors.play} isCompact>
+        (you)
       </AppText>
     </View>
   );
@@ -40,22 +55,14 @@ export const EntryRow = memo(function EntryRow({ rank, displayName, timeMs, isOw
       style={[entryRowStyle, style]}
     >
       <Rank rank={rank} isOwn={isOwn} />
-      <View style={styles.nameColumn}>
-        <AppText
-          variant="label"
-          isCompact
-          numberOfLines={isOwn ? 1 : undefined}
-          style={styles.name}
-        >
+      {isOwn ? (
+        <OwnName displayName={displayName} />
+      ) : (
+        <AppText variant="label" isCompact style={styles.name}>
           {displayName}
         </AppText>
-        {isOwn && (
-          <AppText variant="label" color={colors.play} isCompact>
-            (you)
-          </AppText>
-        )}
-      </View>
-      <AppText isTabular isCompact style={styles.bold}>
+      )}
+      <AppText isTabular isCompact style={styles.time}>
         {time}
       </AppText>
     </View>
@@ -75,14 +82,10 @@ export const { entryRowStyle } = StyleSheet.create({
 });
 
 const styles = StyleSheet.create({
-  rank: {
-    minWidth: 28,
-    minHeight: 28,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.pill,
-  },
-  nameColumn: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  name: { flexShrink: 1 },
-  bold: { fontFamily: fonts.bold },
+  rank: { minWidth: RANK_SIZE, textAlign: 'center', fontFamily: fonts.bold },
+  medal: { minHeight: RANK_SIZE, justifyContent: 'center', borderRadius: radii.pill },
+  name: { flex: 1, textAlign: 'left' },
+  ownName: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs },
+  truncated: { maxWidth: '100%' },
+  time: { fontFamily: fonts.bold },
 });

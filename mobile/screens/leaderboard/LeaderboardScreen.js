@@ -34,16 +34,15 @@ const LIVE_SUBTITLE = (
 export function LeaderboardScreen() {
   const { selectedLeaderboard: leaderboard, setSelectedLeaderboard } = useSelectedLeaderboard();
   const { account } = useAccount();
-  const { list, status, isLive, refreshList } = useLeaderboard(leaderboard);
+  const { list, status, error, isLive, refreshList } = useLeaderboard(leaderboard);
   const { runRequest, isPending: isRefreshing } = useRequest();
-  const refreshProps = { isRefreshing, onRefresh: () => runRequest(refreshList) };
-  const hasFailed = status === 'offline' || status === 'failed';
+  const handleRefresh = () => runRequest(refreshList);
   const subtitle = status === 'loaded' && isLive ? LIVE_SUBTITLE : SUBTITLES[status];
 
   return (
     <Screen>
       <ScreenHeader title="Leaderboard" subtitle={isRefreshing ? SUBTITLES.loading : subtitle}>
-        <IconButton icon="refresh" label="Refresh" onPress={refreshProps.onRefresh} />
+        <IconButton icon="refresh" label="Refresh" onPress={handleRefresh} />
       </ScreenHeader>
       <View style={styles.body}>
         <DimensionSelector
@@ -56,9 +55,7 @@ export function LeaderboardScreen() {
           onChange={(difficulty) => setSelectedLeaderboard({ ...leaderboard, difficulty })}
         />
         <Card style={styles.listCard}>
-          {list && hasFailed && (
-            <CacheNote isOffline={status === 'offline'} fetchedAt={list.fetchedAt} />
-          )}
+          {list && error && <CacheNote isOffline={error.isOffline} fetchedAt={list.fetchedAt} />}
           <EntryList
             label={`Best times, ${formatLeaderboard(leaderboard)}`}
             entries={list?.entries}
@@ -67,11 +64,12 @@ export function LeaderboardScreen() {
               <ListPlaceholder
                 leaderboard={leaderboard}
                 hasList={list !== undefined}
-                status={status}
-                {...refreshProps}
+                error={error}
+                isRefreshing={isRefreshing}
+                onRefresh={handleRefresh}
               />
             }
-            {...refreshProps}
+            onRefresh={refreshList}
           />
         </Card>
         <OwnRow leaderboard={leaderboard} list={list} />

@@ -4,26 +4,29 @@ import { Button } from '../../components/Button.js';
 import { Notice } from '../../components/Notice.js';
 import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import { HypercubePreview } from '../../hypercube/HypercubePreview.js';
+import { getErrorMessage } from '../../utils/errorMessages.js';
 import { formatLeaderboard } from '../../utils/leaderboards.js';
 import { colors, radii, spacing } from '../../utils/theme.js';
-import { entryRowStyle } from './EntryRow.js';
+import { entryRowStyle, RANK_SIZE } from './EntryRow.js';
 
 const SKELETON_NAME_WIDTHS = [96, 128, 72, 112, 88, 136, 80, 104, 120, 76];
 
-const ERROR_NOTICES = {
-  offline: {
-    icon: 'cloud-off-outline',
-    accent: colors.textMuted,
-    title: 'Leaderboard unavailable offline',
-    message: 'It loads when you reconnect.',
-  },
-  failed: {
+function getErrorNotice(error) {
+  if (error.isOffline) {
+    return {
+      icon: 'cloud-off-outline',
+      accent: colors.textMuted,
+      title: 'Leaderboard unavailable offline',
+      message: 'It loads when you reconnect.',
+    };
+  }
+  return {
     icon: 'alert-circle-outline',
     accent: colors.danger,
     title: 'Could not load the leaderboard',
-    message: 'Something went wrong on our side. Try again in a moment.',
-  },
-};
+    message: getErrorMessage(error),
+  };
+}
 
 function Skeleton() {
   return (
@@ -48,8 +51,8 @@ function Skeleton() {
 }
 
 /** Fills a list without entries. `hasList` means that the leaderboard is known to be empty. */
-export function ListPlaceholder({ leaderboard, hasList, status, isRefreshing, onRefresh }) {
-  const errorNotice = hasList ? undefined : ERROR_NOTICES[status];
+export function ListPlaceholder({ leaderboard, hasList, error, isRefreshing, onRefresh }) {
+  const errorNotice = error && !hasList ? getErrorNotice(error) : null;
   useAnnouncement(errorNotice?.title);
   if (!hasList && !errorNotice) return <Skeleton />;
   return (
@@ -79,7 +82,12 @@ const styles = StyleSheet.create({
   notice: { flexGrow: 1, justifyContent: 'center', padding: spacing.lg },
   cube: { minHeight: 96, maxHeight: 200 },
   skeleton: { ...StyleSheet.absoluteFill, overflow: 'hidden' },
-  rankShape: { width: 28, height: 28, borderRadius: radii.pill, backgroundColor: colors.border },
+  rankShape: {
+    width: RANK_SIZE,
+    height: RANK_SIZE,
+    borderRadius: radii.pill,
+    backgroundColor: colors.border,
+  },
   textShape: { height: 12, borderRadius: radii.pill, backgroundColor: colors.border },
   timeShape: { width: 56, marginLeft: 'auto' },
 });

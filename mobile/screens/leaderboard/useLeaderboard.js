@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useRef, useState } from 'react';
+import { useDeferredValue, useEffect, useRef, useState } from 'react';
 
 import { useAccount, useAccountStore } from '../../contexts/AccountContext.js';
 import { leaderboardCacheRecord } from '../../contexts/leaderboardCache.js';
@@ -10,7 +10,7 @@ import { useAppState } from '../../hooks/useAppState.js';
 import { getLeaderboardKey } from '../../utils/leaderboards.js';
 import { watchLeaderboard } from './watchLeaderboard.js';
 
-const INITIAL_FETCH = { key: null, status: 'loading', isLive: false };
+const INITIAL_FETCH = { key: null, status: 'loading', error: null, isLive: false };
 
 function useIsConnected() {
   const { connectivity } = useServices();
@@ -21,7 +21,8 @@ function useIsConnected() {
 
 /**
  * Returns the cached `list` of a leaderboard, if any, and keeps it current while the screen is
- * visible. `status` is that of the last fetch: 'loading', 'loaded', 'offline' or 'failed'.
+ * visible. `status` is that of the last fetch: 'loading', 'loaded', or, with an `error`,
+ * 'offline' or 'failed'.
  */
 export function useLeaderboard({ dimension, difficulty }) {
   const { api } = useServices();
@@ -31,6 +32,8 @@ export function useLeaderboard({ dimension, difficulty }) {
   const [{ lists }, updateCache] = useRecord(leaderboardCacheRecord);
   const isFocused = useIsFocused();
   const isVisible = useAppState() !== 'background' && isFocused;
+  // Deferred, so that the request and the socket do not delay the frame that shows the cached list.
+  const shouldWatch = useDeferredValue(isVisible, false);
   const isConnected = useIsConnected();
   const [lastFetch, setLastFetch] = useState(INITIAL_FETCH);
   const watcherRef = useRef(null);
@@ -38,7 +41,7 @@ export function useLeaderboard({ dimension, difficulty }) {
 
   // `isConnected` only restarts the watcher. It can be false in error, so it never blocks a request.
   useEffect(() => {
-    if (!isVisible) return;
+    if (!shouldWatch) return;
     const updateFetch = (changes) => setLastFetch((current) => ({ ...current, ...changes, key }));
     const watcher = watchLeaderboard({
       api,
@@ -47,9 +50,9 @@ export function useLeaderboard({ dimension, difficulty }) {
       onList({ entries, ownEntry }) {
         const list = { entries, ownEntry, userId, fetchedAt: new Date().toISOString() };
         updateCache((cache) => ({ lists: { ...cache.lists, [key]: list } }));
-        updateFetch({ status: 'loaded' });
+        updateFetch({ status: 'loaded', error: null });
       },
-      onError: (error) => updateFetch({ status: error.isOffline ? 'offline' : 'failed' }),
+      onError: (error) => updateFetch({ status: error.isOffline ? 'offline' : 'failed', error }),
       onLiveStatus: (isLive) => updateFetch({ isLive }),
     });
     watcherRef.current = watcher;
@@ -70,10 +73,16 @@ export function useLeaderboard({ dimension, difficulty }) {
     difficulty,
     key,
     userId,
-    isVisible,
+    shouldWatch,
     isConnected,
   ]);
 
-  const { status, isLive } = lastFetch.key === key ? lastFetch : INITIAL_FETCH;
-  return { list: lists[key], status, isLive, refreshList: () => watcherRef.current?.fetchList() };
+  const { status, error, isLive } = lastFetch.key === key ? lastFetch : INITIAL_FETCH;
+  return {
+    list: lists[key],
+    status,
+    error,
+    isLive,
+    refreshList: () => watcherRef.current?.fetchList(),
+  };
 }

@@ -108,6 +108,14 @@ describe('list', () => {
   });
 });
 
+test('the Refresh button leaves the pull indicator off', async () => {
+  await setSwitches(await openLeaderboard(), { delayMs: 1000 });
+
+  await pressButton('Refresh');
+
+  expect(screen.UNSAFE_getByType(RefreshControl).props.refreshing).toBe(false);
+});
+
 describe('own row', () => {
   test('it shows a rank outside the top 50', async () => {
     const services = await openLeaderboard({ ownTimeMs: 17_420 });
@@ -204,6 +212,12 @@ describe('failures', () => {
     await openLeaderboard({ switches: { isOffline: true } });
 
     expect(screen.getByText('Leaderboard unavailable offline')).toBeVisible();
+  });
+
+  test('behind a captive portal, the message points to the network', async () => {
+    await openLeaderboard({ switches: { refusal: 'captivePortal' } });
+
+    expect(screen.getByText(/Check your network/)).toBeVisible();
   });
 
   test('the list loads when the connection returns', async () => {
