@@ -1,7 +1,13 @@
 import { expect, test } from '@playwright/test';
 
 import { getButton, openApp, openTab, pressButton } from './support/app.js';
-import { createEmail, requestCode, signInAsNewPlayer } from './support/online.js';
+import {
+  createEmail,
+  fillField,
+  readCode,
+  requestCode,
+  signInAsNewPlayer,
+} from './support/online.js';
 
 /** A 320×568 screen less its keyboard, which a browser does not show. */
 const VIEWPORT_ABOVE_KEYBOARD = { width: 320, height: 568 - 253 };
@@ -53,4 +59,23 @@ test('the code field takes typed digits as soon as it appears', async ({ page })
   await page.keyboard.type('482');
 
   await expect(page.getByRole('textbox', { name: '6-digit code' })).toHaveValue('482');
+});
+
+test('sign-in accepts an address, a code and a name as people type and paste them', async ({
+  page,
+}) => {
+  const email = createEmail();
+  await openApp(page);
+  await openTab(page, 'Settings');
+  await pressButton(page, 'Sign in');
+
+  await requestCode(page, ` ${email.toUpperCase()}\u200b `);
+  await expect(page.getByRole('heading', { name: 'Check your email' })).toBeVisible();
+  const code = await readCode(email);
+  const spacedCode = `${code.slice(0, 3)} ${code.slice(3)}`;
+  await fillField(page, '6-digit code', `10 Jan 2027 ${spacedCode} Enter it within 10 minutes.`);
+  await fillField(page, 'Display name', '  E\u0301lodie\u00a0 Nuñez ');
+  await pressButton(page, 'Save name');
+
+  await expect(getButton(page, 'Change name, Élodie Nuñez')).toBeVisible();
 });

@@ -12,7 +12,8 @@ const NAME_PATTERN = /^(\p{L}[\p{Mn}\p{Mc}]*|\p{Nd}| )*$/u;
 /** Unicode classifies some invisible characters (U+3164) and an emoji (U+2139) as letters. */
 const FORBIDDEN_NAME_PATTERN = /[\p{Default_Ignorable_Code_Point}\p{Extended_Pictographic}]/u;
 
-const WHOLE_CODE_PATTERN = /\p{Nd}{3}[\s-]?\p{Nd}{3}/u;
+/** Six digits, whole or in two halves, that are not part of a longer number. */
+const WHOLE_CODE_PATTERN = /(?<!\p{Nd})\p{Nd}{3}[\s-]?\p{Nd}{3}(?!\p{Nd})/u;
 
 export const emailSchema = v.pipe(
   v.string(),

@@ -2,7 +2,7 @@ const MESSAGES = {
   network_error: 'You seem to be offline. Reconnect and try again.',
   timeout: 'That took too long. Check your connection and try again.',
   unexpected_response: 'We could not connect. Check your network and try again.',
-  invalid_code: 'That code is wrong or expired. Try again.',
+  invalid_code: 'That code is wrong or expired. Check it, or send a new one.',
   unauthorized: 'You were signed out. Sign in again to continue.',
 };
 const DEFAULT_MESSAGE = 'Something went wrong on our side. Try again in a moment.';

@@ -44,6 +44,11 @@ export function NameForm({ title, initialName = '', skipTitle, onDone }) {
     setPendingExit({ exit });
   }
 
+  function discardName() {
+    setPendingExit(null);
+    pendingExit.exit();
+  }
+
   usePreventRemove(hasUnsavedName, ({ data }) =>
     confirmExit(() => navigation.dispatch(data.action)),
   );
@@ -95,7 +100,7 @@ export function NameForm({ title, initialName = '', skipTitle, onDone }) {
           title="Discard this name?"
           message="You have not saved it yet."
           confirmTitle="Discard"
-          onConfirm={pendingExit.exit}
+          onConfirm={discardName}
           onCancel={() => setPendingExit(null)}
         />
       )}

@@ -36,6 +36,7 @@ test.each([
   ['a letter is ignored', '12a', '12', '12'],
   ['a pasted code may contain a space', ' 012 345', '', '012345'],
   ['a pasted sentence yields its code', 'Your 6-digit code is 012345.', '', '012345'],
+  ['a number before a pasted code is ignored', '10 Jan 2027\n012345', '', '012345'],
   ['a pasted code replaces typed digits', '99012345', '99', '012345'],
   ['a digit after a complete code starts a new one', '1234567', '123456', '7'],
 ])('in the code field, %s', (description, text, previousCode, expectedCode) => {
