@@ -32,12 +32,14 @@ export function useLeaderboard({ dimension, difficulty }) {
   const [{ lists }, updateCache] = useRecord(leaderboardCacheRecord);
   const isFocused = useIsFocused();
   const isVisible = useAppState() !== 'background' && isFocused;
-  // Deferred, so that the request and the socket do not delay the frame that shows the cached list.
-  const shouldWatch = useDeferredValue(isVisible, false);
   const isConnected = useIsConnected();
   const [lastFetch, setLastFetch] = useState(INITIAL_FETCH);
   const watcherRef = useRef(null);
   const key = getLeaderboardKey({ dimension, difficulty });
+  const list = lists[key];
+  // A cached list is drawn before the request and the socket start. Without one they start at once.
+  const deferredIsVisible = useDeferredValue(isVisible, false);
+  const shouldWatch = isVisible && (deferredIsVisible || list === undefined);
 
   // `isConnected` only restarts the watcher. It can be false in error, so it never blocks a request.
   useEffect(() => {
@@ -48,8 +50,8 @@ export function useLeaderboard({ dimension, difficulty }) {
       accountStore,
       leaderboard: { dimension, difficulty },
       onList({ entries, ownEntry }) {
-        const list = { entries, ownEntry, userId, fetchedAt: new Date().toISOString() };
-        updateCache((cache) => ({ lists: { ...cache.lists, [key]: list } }));
+        const fetchedList = { entries, ownEntry, userId, fetchedAt: new Date().toISOString() };
+        updateCache((cache) => ({ lists: { ...cache.lists, [key]: fetchedList } }));
         updateFetch({ status: 'loaded', error: null });
       },
       onError: (error) => updateFetch({ status: error.isOffline ? 'offline' : 'failed', error }),
@@ -79,7 +81,7 @@ export function useLeaderboard({ dimension, difficulty }) {
 
   const { status, error, isLive } = lastFetch.key === key ? lastFetch : INITIAL_FETCH;
   return {
-    list: lists[key],
+    list,
     status,
     error,
     isLive,
