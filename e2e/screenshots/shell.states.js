@@ -12,15 +12,15 @@ captureState('settings-vertices-only', async (page) => {
 
 captureState('render-error', async (page) => {
   const failingRate = 1.35;
-  await openApp(page, { records: { sandbox: { rates: { 3: [failingRate, 0, 0] } } } });
   // Sandbox formats its rates with toFixed while it renders.
-  await page.evaluate((rate) => {
+  await page.addInitScript((rate) => {
     const { toFixed } = Number.prototype;
     Reflect.set(Number.prototype, 'toFixed', function formatOrThrow(fractionDigits) {
       if (Number(this) === rate) throw new Error('Simulated render error');
       return toFixed.call(this, fractionDigits);
     });
   }, failingRate);
+  await openApp(page, { records: { sandbox: { rates: { 3: [failingRate, 0, 0] } } } });
   await openTab(page, 'Sandbox');
   await page.getByText('Something went wrong').waitFor();
 });

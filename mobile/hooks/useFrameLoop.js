@@ -1,5 +1,5 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useCallback, useEffect } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback } from 'react';
 import { useFrameCallback } from 'react-native-reanimated';
 
 import { useAppState } from './useAppState.js';
@@ -9,9 +9,8 @@ import { useAppState } from './useAppState.js';
  * `isEnabled`, the screen has focus and the app is not in the background.
  */
 export function useFrameLoop(onFrame, isEnabled = true) {
-  const isFocused = useIsFocused();
   const appState = useAppState();
-  const isActive = isEnabled && isFocused && appState !== 'background';
+  const isActive = isEnabled && appState !== 'background';
 
   const handleFrame = useCallback(
     ({ timeSincePreviousFrame }) => {
@@ -22,5 +21,10 @@ export function useFrameLoop(onFrame, isEnabled = true) {
   );
   const frameCallback = useFrameCallback(handleFrame, false);
 
-  useEffect(() => frameCallback.setActive(isActive), [frameCallback, isActive]);
+  useFocusEffect(
+    useCallback(() => {
+      frameCallback.setActive(isActive);
+      return () => frameCallback.setActive(false);
+    }, [frameCallback, isActive]),
+  );
 }

@@ -5,9 +5,11 @@ import { Icon } from '../components/Icon.js';
 import { Touchable } from '../components/Touchable.js';
 import { colors, fonts, MAX_CONTENT_WIDTH, radii, spacing } from '../utils/theme.js';
 import { TABS } from './tabs.js';
+import { useTabPreloading } from './useTabPreloading.js';
 
 /** Sizes each tab by its label, so that "Leaderboard" fits a 320-point screen. Home has no tab. */
 export function TabBar({ state, navigation, insets }) {
+  useTabPreloading(navigation);
   const currentTabName = state.routes[state.index].name;
   return (
     <View style={[styles.bar, { paddingBottom: insets.bottom }]}>

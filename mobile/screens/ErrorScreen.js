@@ -9,7 +9,7 @@ import { colors } from '../utils/theme.js';
 
 const TITLE = 'Something went wrong';
 
-/** Replaces the navigator after a render error. Resetting mounts it again, at Home. */
+/** Replaces a tab, or the whole navigator, after a render error. Resetting leads to Home. */
 export function ErrorScreen({ resetErrorBoundary }) {
   useAnnouncement(TITLE);
   return (

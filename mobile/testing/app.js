@@ -4,6 +4,7 @@ import { App } from '../App.js';
 import { createTestServices } from './services.js';
 
 const RENDER_SETTLE_MS = 50;
+const TAB_PRELOADING_MS = 1500;
 
 /** Advances the fake clock, which also runs animation frames and pending promises. */
 export async function advanceTime(durationMs) {
@@ -16,6 +17,12 @@ export async function renderApp(options) {
   render(<App services={services} />);
   await advanceTime(RENDER_SETTLE_MS);
   return services;
+}
+
+/** Lets the tabs finish mounting after launch, for tests that count renders or frames. */
+export async function waitForTabPreloading() {
+  await advanceTime(TAB_PRELOADING_MS);
+  await advanceTime(RENDER_SETTLE_MS);
 }
 
 /** Ends the app and starts it again with the same `services`. */

@@ -2,7 +2,13 @@ import { render } from '@testing-library/react-native';
 import { Profiler } from 'react';
 
 import { App } from '../../App.js';
-import { advanceTime, openTab, pressButton, renderApp } from '../../testing/app.js';
+import {
+  advanceTime,
+  openTab,
+  pressButton,
+  renderApp,
+  waitForTabPreloading,
+} from '../../testing/app.js';
 import { setAppState } from '../../testing/appState.js';
 import { getDrawnVertices } from '../../testing/canvas.js';
 import { createTestServices } from '../../testing/services.js';
@@ -32,7 +38,7 @@ test('a rotating cube is redrawn with no React render', async () => {
   );
   await advanceTime(100);
   await openTab('Sandbox');
-  await advanceTime(1000);
+  await waitForTabPreloading();
   const verticesBefore = getDrawnVertices();
   onRender.mockClear();
 
@@ -45,6 +51,7 @@ test('a rotating cube is redrawn with no React render', async () => {
 describe('with Home visited and Sandbox rotating', () => {
   beforeEach(async () => {
     await renderApp({ records: ROTATING_SANDBOX });
+    await waitForTabPreloading();
     await openTab('Sandbox');
   });
 

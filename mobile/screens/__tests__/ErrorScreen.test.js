@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { openTab, pressButton, renderApp } from '../../testing/app.js';
+import { openTab, pressButton, renderApp, waitForTabPreloading } from '../../testing/app.js';
 
 jest.mock('../settings/DisplaySection.js', () => ({
   DisplaySection: () => {
@@ -8,8 +8,19 @@ jest.mock('../settings/DisplaySection.js', () => ({
   },
 }));
 
-test('a render error leads to a screen with a way back to Home', async () => {
+beforeEach(() => {
   jest.spyOn(console, 'error').mockImplementation(() => {});
+});
+
+test('a render error in a preloaded tab leaves Home usable', async () => {
+  await renderApp();
+
+  await waitForTabPreloading();
+
+  expect(screen.getByRole('heading', { name: 'Orthant' })).toBeVisible();
+});
+
+test('a render error leads to a screen with a way back to Home', async () => {
   await renderApp();
   await openTab('Settings');
   expect(screen.getByRole('heading', { name: 'Something went wrong' })).toBeVisible();
