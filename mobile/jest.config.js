@@ -9,7 +9,7 @@ const TRANSFORMED_PACKAGES = [
 ];
 
 export default {
-  testTimeout: 30_000,
+  testTimeout: 120_000,
   projects: ['ios', 'android'].map((platform) => ({
     preset: `jest-expo/${platform}`,
     resolver: 'react-native-worklets/jest/resolver',

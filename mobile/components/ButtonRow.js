@@ -8,7 +8,11 @@ export function ButtonRow({ buttons }) {
   return (
     <View style={styles.row}>
       {buttons.map((buttonProps) => (
-        <Button key={buttonProps.title} style={styles.button} {...buttonProps} />
+        <Button
+          key={buttonProps.title}
+          style={[styles.button, buttons.length === 2 && styles.half]}
+          {...buttonProps}
+        />
       ))}
     </View>
   );
@@ -16,5 +20,6 @@ export function ButtonRow({ buttons }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  half: { minWidth: '48%' },
   button: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.sm },
 });

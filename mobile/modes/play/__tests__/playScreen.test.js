@@ -49,7 +49,7 @@ describe('while running', () => {
 
   test('timer and meter updates do not render the screen', async () => {
     // A render of the screen gives its Pause button a new handler.
-    const getPauseProps = () => screen.UNSAFE_getAllByProps({ icon: 'pause' })[0].props;
+    const getPauseProps = () => screen.UNSAFE_getAllByProps({ icon: 'pause' }).at(-1).props;
     const pauseProps = getPauseProps();
 
     await advanceTime(500);
