@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 
-/** Returns `openTab(tabName, params)`, which also closes every screen stacked above the tabs. */
+/** Returns `openTab(tabName)`, which also closes every screen stacked above the tabs. */
 export function useOpenTab() {
   const navigation = useNavigation();
   return useCallback(
-    (tabName, params) => navigation.navigate('Tabs', { screen: tabName, params }, { pop: true }),
+    (tabName) => navigation.navigate('Tabs', { screen: tabName }, { pop: true }),
     [navigation],
   );
 }

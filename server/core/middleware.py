@@ -2,8 +2,14 @@ from collections.abc import Callable
 
 from django.http import HttpRequest, HttpResponse
 from django.utils.decorators import sync_only_middleware
+from django.views.decorators.cache import never_cache
 
 Handler = Callable[[HttpRequest], HttpResponse]
+
+
+def forbid_caching(get_response: Handler) -> Handler:
+    """Keeps responses out of HTTP caches. The cache on iOS also stores the request's token."""
+    return never_cache(get_response)
 
 
 @sync_only_middleware

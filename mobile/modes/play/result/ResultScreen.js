@@ -35,7 +35,7 @@ function ResultActions({ dimension, difficulty }) {
   const leaderboardButton = {
     title: 'Leaderboard',
     icon: 'podium',
-    onPress: () => openTab('Leaderboard', { dimension, difficulty }),
+    onPress: () => openTab('Leaderboard'),
   };
   const [mainButton, ...otherButtons] = [nextButton, retryButton, leaderboardButton].filter(
     Boolean,
