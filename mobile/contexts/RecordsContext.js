@@ -40,6 +40,12 @@ export function useRecord(record) {
   return [useSyncExternalStore(store.subscribe, store.getState), store.updateState];
 }
 
+/** Returns `select(state)`, which must be a primitive, and renders only when that value changes. */
+export function useRecordValue(record, select) {
+  const store = useRecordStore(record);
+  return useSyncExternalStore(store.subscribe, () => select(store.getState()));
+}
+
 /** Returns the worst status among all stores, and a function that retries their saves. */
 export function useStorageStatus() {
   const stores = [...use(RecordsContext).values()];
