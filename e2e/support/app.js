@@ -13,9 +13,9 @@ export async function openApp(page, { records = {}, path = '/' } = {}) {
 }
 
 export const getButton = (page, name) => page.getByRole('button', { name, exact: true });
-export const pressButton = (page, name) => getButton(page, name).click();
-export const selectOption = (page, name) => page.getByRole('radio', { name, exact: true }).click();
-export const openTab = (page, name) => page.getByRole('tab', { name }).click();
+export const pressButton = (page, name) => getButton(page, name).tap();
+export const selectOption = (page, name) => page.getByRole('radio', { name, exact: true }).tap();
+export const openTab = (page, name) => page.getByRole('tab', { name }).tap();
 
 /** @param {'hidden' | 'visible'} visibilityState 'hidden' is the preview's background state. */
 export function setVisibility(page, visibilityState) {

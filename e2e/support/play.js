@@ -16,7 +16,7 @@ export const getCube = (page) => page.getByRole('img', { name: /^\dD / });
 export async function startPuzzle(page, dimension = 3, difficulty = 'Easy') {
   await openTab(page, 'Play');
   await selectOption(page, difficulty);
-  await getDimensionCard(page, dimension).click();
+  await getDimensionCard(page, dimension).tap();
   await expect(page.getByRole('timer')).not.toHaveText('0:00.0');
 }
 

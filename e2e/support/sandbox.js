@@ -21,5 +21,5 @@ export async function openExploreSheet(page, pageName) {
 
 export async function enableAllOverlays(page) {
   await openExploreSheet(page, 'View');
-  for (const checkbox of await page.getByRole('checkbox').all()) await checkbox.click();
+  for (const checkbox of await page.getByRole('checkbox').all()) await checkbox.tap();
 }
