@@ -1,5 +1,6 @@
 import { registerRootComponent } from 'expo';
 import { Platform } from 'react-native';
+import { enableScreens } from 'react-native-screens';
 
 import { createApi } from '../api/createApi.js';
 import { App } from '../App.js';
@@ -10,6 +11,9 @@ import { NetworkPanel } from './NetworkPanel.js';
 import { createSampleServer } from './sampleServer.js';
 
 const isBrowser = Platform.OS === 'web';
+
+// A phone detaches inactive tabs by default. Without this, a browser keeps painting them.
+enableScreens();
 
 // Playwright sets the address in localStorage, so that one export works with any test server.
 const baseUrl =

@@ -26,7 +26,8 @@ export function HypercubeCanvas({ scene, color, displayStyle, underlay, overlay,
   const strokeScale = getStrokeScale(scene.dimension, size);
 
   const handleLayout = ({ nativeEvent: { layout } }) => {
-    setSize(Math.max(1, Math.floor(Math.min(layout.width, layout.height))));
+    const side = Math.floor(Math.min(layout.width, layout.height));
+    if (side > 0) setSize(side);
   };
 
   return (

@@ -29,6 +29,17 @@ test('the cube turns above the sheet as soon as a slider moves', async () => {
   expect(await isCubeMoving()).toBe(true);
 });
 
+test('the rate catches up with a thumb that is held still during a drag', async () => {
+  await openAxes();
+  const [slider] = screen.getAllByTestId('rate-slider', { includeHiddenElements: true });
+
+  fireEvent(slider, 'slidingStart');
+  for (const position of [45, 50, 60]) fireEvent(slider, 'valueChange', position);
+  await advanceTime(100);
+
+  expect(getSliderRates()[0]).toBe('+1.00');
+});
+
 test('a slider value is stored as an exact multiple of 0.05', async () => {
   const { storage } = await openAxes();
 
