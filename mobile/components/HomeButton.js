@@ -1,7 +1,9 @@
+import { memo } from 'react';
+
 import { useOpenTab } from '../hooks/useOpenTab.js';
 import { IconButton } from './IconButton.js';
 
-export function HomeButton() {
+export const HomeButton = memo(function HomeButton() {
   const openTab = useOpenTab();
   return <IconButton icon="home" label="Home" onPress={() => openTab('Home')} />;
-}
+});

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../components/AppText.js';
@@ -7,6 +8,25 @@ import { colors, fonts, MAX_CONTENT_WIDTH, radii, spacing } from '../utils/theme
 import { TABS } from './tabs.js';
 import { useTabPreloading } from './useTabPreloading.js';
 
+const TabButton = memo(function TabButton({ tab: { name, icon, accent }, isSelected, navigation }) {
+  const color = isSelected ? accent : colors.textMuted;
+  return (
+    <Touchable
+      role="tab"
+      label={name}
+      aria-selected={isSelected}
+      onPress={() => navigation.navigate(name)}
+      style={styles.tab}
+    >
+      {isSelected && <View style={[styles.indicator, { backgroundColor: accent }]} />}
+      <Icon name={icon} size={24} color={color} />
+      <AppText color={color} maxFontSizeMultiplier={1.2} style={styles.label}>
+        {name}
+      </AppText>
+    </Touchable>
+  );
+});
+
 /** Sizes each tab by its label, so that "Leaderboard" fits a 320-point screen. Home has no tab. */
 export function TabBar({ state, navigation, insets }) {
   useTabPreloading(navigation);
@@ -14,26 +34,14 @@ export function TabBar({ state, navigation, insets }) {
   return (
     <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
       <View role="tablist" style={styles.tabs}>
-        {TABS.map(({ name, icon, accent }) => {
-          const isSelected = name === currentTabName;
-          const color = isSelected ? accent : colors.textMuted;
-          return (
-            <Touchable
-              key={name}
-              role="tab"
-              label={name}
-              aria-selected={isSelected}
-              onPress={() => navigation.navigate(name)}
-              style={styles.tab}
-            >
-              {isSelected && <View style={[styles.indicator, { backgroundColor: accent }]} />}
-              <Icon name={icon} size={24} color={color} />
-              <AppText color={color} maxFontSizeMultiplier={1.2} style={styles.label}>
-                {name}
-              </AppText>
-            </Touchable>
-          );
-        })}
+        {TABS.map((tab) => (
+          <TabButton
+            key={tab.name}
+            tab={tab}
+            isSelected={tab.name === currentTabName}
+            navigation={navigation}
+          />
+        ))}
       </View>
     </View>
   );

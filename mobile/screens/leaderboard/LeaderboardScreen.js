@@ -1,8 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '../../components/Card.js';
-import { DifficultySelector } from '../../components/DifficultySelector.js';
-import { DimensionSelector } from '../../components/DimensionSelector.js';
 import { Icon } from '../../components/Icon.js';
 import { IconButton } from '../../components/IconButton.js';
 import { Screen } from '../../components/Screen.js';
@@ -14,6 +12,7 @@ import { formatLeaderboard } from '../../utils/leaderboards.js';
 import { colors, spacing } from '../../utils/theme.js';
 import { CacheNote } from './CacheNote.js';
 import { EntryList } from './EntryList.js';
+import { LeaderboardFilters } from './LeaderboardFilters.js';
 import { ListPlaceholder } from './ListPlaceholder.js';
 import { OwnRow } from './OwnRow.js';
 import { useLeaderboard } from './useLeaderboard.js';
@@ -32,7 +31,7 @@ const LIVE_SUBTITLE = (
 );
 
 export function LeaderboardScreen() {
-  const { selectedLeaderboard: leaderboard, setSelectedLeaderboard } = useSelectedLeaderboard();
+  const { selectedLeaderboard: leaderboard } = useSelectedLeaderboard();
   const { account } = useAccount();
   const { list, status, error, isLive, refreshList } = useLeaderboard(leaderboard);
   const { runRequest, isPending: isRefreshing } = useRequest();
@@ -45,15 +44,7 @@ export function LeaderboardScreen() {
         <IconButton icon="refresh" label="Refresh" onPress={handleRefresh} />
       </ScreenHeader>
       <View style={styles.body}>
-        <DimensionSelector
-          accent={colors.play}
-          value={leaderboard.dimension}
-          onChange={(dimension) => setSelectedLeaderboard({ ...leaderboard, dimension })}
-        />
-        <DifficultySelector
-          value={leaderboard.difficulty}
-          onChange={(difficulty) => setSelectedLeaderboard({ ...leaderboard, difficulty })}
-        />
+        <LeaderboardFilters />
         <Card style={styles.listCard}>
           {list && error && <CacheNote isOffline={error.isOffline} fetchedAt={list.fetchedAt} />}
           <EntryList
