@@ -11,7 +11,7 @@ export function openLiveConnection(openSocket, { onChange, onStatus }) {
   let reconnectTimer;
   let failureCount = 0;
 
-  function connect() {
+  function connectSocket() {
     socket = openSocket();
     socket.onmessage = () => onChange();
     socket.onopen = () => {
@@ -20,12 +20,15 @@ export function openLiveConnection(openSocket, { onChange, onStatus }) {
     };
     socket.onclose = () => {
       failureCount += 1;
-      reconnectTimer = setTimeout(connect, getBackoffDelay(failureCount, MAX_RECONNECT_DELAY_MS));
+      reconnectTimer = setTimeout(
+        connectSocket,
+        getBackoffDelay(failureCount, MAX_RECONNECT_DELAY_MS),
+      );
       onStatus(false);
     };
   }
 
-  connect();
+  connectSocket();
   return () => {
     clearTimeout(reconnectTimer);
     socket.onmessage = null;

@@ -106,7 +106,10 @@ export function createScoreQueue({ api, accountStore, store }) {
     failureCount += 1;
     if (retryAfterMs > 0) rateLimitedUserId = getUserId();
     const backoffMs = getBackoffDelay(failureCount, MAX_BACKOFF_MS);
-    retryTimer = setTimeout(drain, Math.max(backoffMs, Math.min(retryAfterMs, MAX_RETRY_AFTER_MS)));
+    retryTimer = setTimeout(
+      drainQueue,
+      Math.max(backoffMs, Math.min(retryAfterMs, MAX_RETRY_AFTER_MS)),
+    );
   }
 
   function markSendingAsQueued() {
@@ -114,7 +117,7 @@ export function createScoreQueue({ api, accountStore, store }) {
     statusChanges.emit();
   }
 
-  async function drain() {
+  async function drainQueue() {
     if (isDraining || !isStarted) return;
     clearTimeout(retryTimer);
     rateLimitedUserId = null;
@@ -128,7 +131,7 @@ export function createScoreQueue({ api, accountStore, store }) {
   function retryNow() {
     failureCount = 0;
     if (rateLimitedUserId === getUserId()) markSendingAsQueued();
-    else drain();
+    else drainQueue();
   }
 
   /** Adds `score` for the signed-in user, if any. Resolves to whether it is stored. */

@@ -28,7 +28,7 @@ export function createMemoryNetwork(server) {
   const requests = [];
   let switches = { delayMs: 0, isOffline: false, refusal: null };
 
-  async function adapter({ method, url, params, data, headers }) {
+  async function handleRequest({ method, url, params, data, headers }) {
     const { delayMs, isOffline, refusal } = switches;
     const request = {
       route: `${method} ${url}`,
@@ -67,7 +67,7 @@ export function createMemoryNetwork(server) {
   }
 
   return {
-    api: createApi({ baseUrl: 'http://memory.invalid', adapter, openSocket }),
+    api: createApi({ baseUrl: 'http://memory.invalid', adapter: handleRequest, openSocket }),
     connectivity: {
       subscribe(listener) {
         listener(!switches.isOffline);

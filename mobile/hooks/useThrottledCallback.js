@@ -1,8 +1,8 @@
 import { useEffect, useRef } from 'react';
 
 /**
- * Returns `[call, cancel]`. `call(value)` runs `callback` at once, and after that at most every
- * `intervalMs` with the latest value. `cancel()` drops a pending call.
+ * Returns `[scheduleCall, cancelPendingCall]`. `scheduleCall(value)` runs `callback` at once, and
+ * after that at most every `intervalMs` with the latest value.
  */
 export function useThrottledCallback(callback, intervalMs) {
   const timeoutId = useRef(null);
@@ -12,18 +12,20 @@ export function useThrottledCallback(callback, intervalMs) {
   function runPendingCall() {
     const runCallback = pendingCall.current;
     pendingCall.current = null;
-    timeoutId.current = runCallback && setTimeout(runPendingCall, intervalMs);
-    runCallback?.();
+    timeoutId.current = null;
+    if (!runCallback) return;
+    timeoutId.current = setTimeout(runPendingCall, intervalMs);
+    runCallback();
   }
 
-  function call(value) {
+  function scheduleCall(value) {
     pendingCall.current = () => callback(value);
     if (timeoutId.current === null) runPendingCall();
   }
 
-  function cancel() {
+  function cancelPendingCall() {
     pendingCall.current = null;
   }
 
-  return [call, cancel];
+  return [scheduleCall, cancelPendingCall];
 }

@@ -15,12 +15,12 @@ export function getStrokeScale(dimension, canvasSize) {
 /** Returns the stroke of each of `levelCount` depth levels, from far to near. */
 export function getDepthStrokes(strokeScale, levelCount = DEPTH_LEVEL_COUNT) {
   return Array.from({ length: levelCount }, (_, level) => {
-    const interpolate = (far, near) => far + ((near - far) * level) / (levelCount - 1);
+    const interpolateRange = (far, near) => far + ((near - far) * level) / (levelCount - 1);
     return {
-      edgeOpacity: interpolate(0.28, 1),
-      edgeWidth: interpolate(0.8, 2) * strokeScale,
-      dotOpacity: interpolate(0.5, 1),
-      dotDiameter: interpolate(3, 8) * strokeScale,
+      edgeOpacity: interpolateRange(0.28, 1),
+      edgeWidth: interpolateRange(0.8, 2) * strokeScale,
+      dotOpacity: interpolateRange(0.5, 1),
+      dotDiameter: interpolateRange(3, 8) * strokeScale,
     };
   });
 }

@@ -1,5 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { DarkTheme, NavigationContainer } from '@react-navigation/native';
+import { DarkTheme, NavigationContainer, useIsFocused } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { ErrorBoundary } from 'react-error-boundary';
 
@@ -25,10 +25,14 @@ const STACK_SCREENS = [
 const SCREEN_OPTIONS = { headerShown: false };
 const THEME = { ...DarkTheme, colors: { ...DarkTheme.colors, background: colors.background } };
 
+function TabErrorScreen(fallbackProps) {
+  return <ErrorScreen {...fallbackProps} isVisible={useIsFocused()} />;
+}
+
 /** Tabs are mounted before they are visited, so a render error in one must stay inside it. */
 function renderTabLayout({ navigation, children }) {
   return (
-    <ErrorBoundary FallbackComponent={ErrorScreen} onReset={() => navigation.navigate('Home')}>
+    <ErrorBoundary FallbackComponent={TabErrorScreen} onReset={() => navigation.navigate('Home')}>
       {children}
     </ErrorBoundary>
   );

@@ -10,8 +10,8 @@ import { colors } from '../utils/theme.js';
 const TITLE = 'Something went wrong';
 
 /** Replaces a tab, or the whole navigator, after a render error. Resetting leads to Home. */
-export function ErrorScreen({ resetErrorBoundary }) {
-  useAnnouncement(TITLE);
+export function ErrorScreen({ resetErrorBoundary, isVisible = true }) {
+  useAnnouncement(isVisible && TITLE);
   return (
     <Screen>
       <ScreenBody contentStyle={styles.center}>

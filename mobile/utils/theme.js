@@ -29,6 +29,9 @@ export const COLOR_PALETTE = [
 /** The edge colors of x₁ to x₆. */
 export const COORDINATE_COLORS = ['#FF8A80', '#69DBA0', '#4FC3F7', '#FFE866', '#B39DFF', '#FF6EC7'];
 
+/** By rank. */
+export const MEDAL_COLORS = { 1: '#FFD54F', 2: '#CFD2E0', 3: '#E0A070' };
+
 /** Each weight is its own family: Android ignores a bundled font if `fontWeight` is also set. */
 export const fonts = {
   regular: 'Inter_400Regular',

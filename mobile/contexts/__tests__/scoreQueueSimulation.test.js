@@ -70,9 +70,16 @@ async function runSimulation(seed) {
   }
   const changeFault = () => services.network.setSwitches({ ...NO_FAULT, ...pickItem(FAULTS) });
   const advanceTime = () => jest.advanceTimersByTimeAsync(getRandom() * 8000);
-  const reconnect = () => app.queue.retryNow();
+  const restoreConnection = () => app.queue.retryNow();
 
-  const steps = [solvePuzzle, restartApp, switchAccount, changeFault, advanceTime, reconnect];
+  const steps = [
+    solvePuzzle,
+    restartApp,
+    switchAccount,
+    changeFault,
+    advanceTime,
+    restoreConnection,
+  ];
   while (expectedScores.length < SOLVE_COUNT) await pickItem([solvePuzzle, ...steps])();
 
   services.network.setSwitches(NO_FAULT);

@@ -1,4 +1,12 @@
-import { useDeferredValue, useLayoutEffect, useRef } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import {
+  startTransition,
+  useCallback,
+  useDeferredValue,
+  useLayoutEffect,
+  useRef,
+  useState,
+} from 'react';
 import { RefreshControl, ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { useRequest } from '../../hooks/useRequest.js';
@@ -10,8 +18,8 @@ const SURROUNDING_HEIGHT = 280;
 const NO_ENTRIES = [];
 
 /**
- * Renders the rows that fit the screen at once, and the others in the background. Rows are keyed by
- * index, so that another leaderboard changes their text and mounts nothing.
+ * Renders the rows that fit the screen at once, and the others in the background once the tab has
+ * been opened. Rows are keyed by index, so that another leaderboard only changes their text.
  */
 export function EntryList({ label, entries = NO_ENTRIES, ownUserId, onRefresh, emptyContent }) {
   const scrollViewRef = useRef(null);
@@ -19,7 +27,9 @@ export function EntryList({ label, entries = NO_ENTRIES, ownUserId, onRefresh, e
   const { runRequest, isPending: isRefreshing } = useRequest();
   const { height } = useWindowDimensions();
   const visibleRowCount = Math.ceil((height - SURROUNDING_HEIGHT) / ENTRY_ROW_HEIGHT);
-  const deferredEntries = useDeferredValue(entries, NO_ENTRIES);
+  const [hasBeenOpened, setHasBeenOpened] = useState(false);
+  useFocusEffect(useCallback(() => startTransition(() => setHasBeenOpened(true)), []));
+  const deferredEntries = useDeferredValue(hasBeenOpened ? entries : NO_ENTRIES);
   const rows = [
     ...entries.slice(0, visibleRowCount),
     ...deferredEntries.slice(visibleRowCount, entries.length),

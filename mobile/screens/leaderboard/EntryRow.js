@@ -4,12 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText.js';
 import { formatDuration } from '../../utils/format.js';
 import { formatRank } from '../../utils/formatRank.js';
-import { colors, fonts, radii, spacing } from '../../utils/theme.js';
+import { colors, fonts, MEDAL_COLORS, radii, spacing } from '../../utils/theme.js';
 
 export const ENTRY_ROW_HEIGHT = 48;
 export const RANK_SIZE = 28;
-
-const MEDAL_COLORS = { 1: '#FFD54F', 2: '#CFD2E0', 3: '#E0A070' };
 
 function Rank({ rank, isOwn }) {
   const medalColor = MEDAL_COLORS[rank];

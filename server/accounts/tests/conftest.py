@@ -10,8 +10,8 @@ def advance_clock(monkeypatch):
     now = timezone.now()
     monkeypatch.setattr(timezone, "now", lambda: now)
 
-    def advance(**duration):
+    def advance_by(**duration):
         nonlocal now
         now += timedelta(**duration)
 
-    return advance
+    return advance_by

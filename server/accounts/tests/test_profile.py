@@ -11,7 +11,7 @@ from accounts.models import Account, SignInAddress
 from accounts.tests.helpers import create_client, request_code
 
 
-def rename(client, name):
+def rename_account(client, name):
     return client.patch("/me", {"displayName": name})
 
 
@@ -36,7 +36,7 @@ def test_profile_has_only_the_id_and_the_name(account, client):
     ],
 )
 def test_name_is_accepted_and_normalized(client, name, expected):
-    assert rename(client, name).json()["displayName"] == expected
+    assert rename_account(client, name).json()["displayName"] == expected
     assert client.get("/me").json()["displayName"] == expected
 
 
@@ -61,7 +61,7 @@ def test_name_is_accepted_and_normalized(client, name, expected):
     ],
 )
 def test_name_is_refused_with_the_field_named(client, name):
-    response = rename(client, name)
+    response = rename_account(client, name)
 
     assert (response.status_code, response.json()["error"]) == (400, "invalid_request")
     assert list(response.json()["fields"]) == ["displayName"]
@@ -75,9 +75,9 @@ def test_normalization_is_idempotent(name):
 
 
 def test_names_need_not_be_unique(client):
-    rename(create_client(), "Ada")
+    rename_account(create_client(), "Ada")
 
-    assert rename(client, "Ada").status_code == 200
+    assert rename_account(client, "Ada").status_code == 200
 
 
 def test_deletion_revokes_every_token(account, client):
@@ -95,7 +95,7 @@ def test_deletion_leaves_no_row_with_the_address(account, client):
 
 
 def test_reset_command_generates_a_name(account, client):
-    rename(client, "Rude Name")
+    rename_account(client, "Rude Name")
 
     call_command("reset_display_name", account.id)
 
