@@ -15,7 +15,7 @@ import { captureState } from './captureState.js';
 async function solveUntilStatus(page, statusText) {
   await startPuzzle(page, 3, 'Normal');
   await solvePuzzle(page);
-  await page.getByText(statusText).scrollIntoViewIfNeeded();
+  await page.getByText(statusText).filter({ visible: true }).scrollIntoViewIfNeeded();
 }
 
 async function solveSignedIn(page, statusText) {

@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 
-import { openTab, selectOption } from './app.js';
+import { openTab, pressControl, selectOption } from './app.js';
 import { dragFingers, getCenter } from './touch.js';
 
 const TOUCH_INTERVAL_SECONDS = 0.016;
@@ -16,7 +16,7 @@ export const getCube = (page) => page.getByRole('img', { name: /^\dD / });
 export async function startPuzzle(page, dimension = 3, difficulty = 'Easy') {
   await openTab(page, 'Play');
   await selectOption(page, difficulty);
-  await getDimensionCard(page, dimension).tap();
+  await pressControl(getDimensionCard(page, dimension));
   await expect(page.getByRole('timer')).not.toHaveText('0:00.0');
 }
 

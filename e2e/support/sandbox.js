@@ -1,5 +1,5 @@
 import { getPlaneCount } from '../../mobile/hypercube/geometry.js';
-import { openApp, openTab, pressButton } from './app.js';
+import { openApp, openTab, pressButton, pressControl } from './app.js';
 
 /** Opens Sandbox at `dimension`. Planes beyond the end of `rates` are at rest. */
 export async function openSandbox(page, { dimension, rates = [], records }) {
@@ -21,5 +21,5 @@ export async function openExploreSheet(page, pageName) {
 
 export async function enableAllOverlays(page) {
   await openExploreSheet(page, 'View');
-  for (const checkbox of await page.getByRole('checkbox').all()) await checkbox.tap();
+  for (const checkbox of await page.getByRole('checkbox').all()) await pressControl(checkbox);
 }
