@@ -36,5 +36,5 @@ export function HomeScreen() {
 const styles = StyleSheet.create({
   homeButton: { position: 'absolute', top: spacing.sm, left: spacing.lg },
   hero: { flexGrow: 1, justifyContent: 'center', gap: spacing.xs, paddingVertical: spacing.sm },
-  logo: { minHeight: 96, maxHeight: 280 },
+  logo: { minHeight: 44, maxHeight: 280 },
 });
