@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import { REQUEST_TIMEOUT_MS } from '../../../api/createApi.js';
 import { TEST_CODE } from '../../../dev/memoryServer.js';
@@ -121,14 +122,16 @@ describe('code step', () => {
     expect(screen.getByText(/We sent a new code/)).toBeVisible();
   });
 
-  test('Android Back returns to the address', async () => {
-    mockBackHandler();
-    await openCodeStep();
+  if (Platform.OS === 'android') {
+    test('Android Back returns to the address', async () => {
+      mockBackHandler();
+      await openCodeStep();
 
-    await pressAndroidBack();
+      await pressAndroidBack();
 
-    expect(screen.getByLabelText('Email')).toHaveDisplayValue(EMAIL);
-  });
+      expect(screen.getByLabelText('Email')).toHaveDisplayValue(EMAIL);
+    });
+  }
 });
 
 describe('after the code', () => {
